@@ -1,0 +1,38 @@
+const inNode = {
+  testEnvironment: 'node',
+  transform: { '\\.ts$': ['babel-jest', { caller: { name: 'metro', isServer: true } }] },
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+};
+
+function onPhone(platform) {
+  // Watch plugins are global, and Jest warns of them inside a project.
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: ['<rootDir>/{src,test/phone}/**/*.test.{ts,tsx}'],
+    modulePathIgnorePatterns: inNode.modulePathIgnorePatterns,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/phone-setup.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...inNode,
+      displayName: 'core',
+      testMatch: ['<rootDir>/{core,functions,scripts,dev}/**/*.test.ts'],
+    },
+    onPhone('ios'),
+    onPhone('android'),
+    {
+      ...inNode,
+      displayName: 'server',
+      testMatch: ['<rootDir>/test/{rules,functions}/**/*.test.ts'],
+      setupFiles: ['<rootDir>/test/support/ports.ts'],
+    },
+  ],
+};

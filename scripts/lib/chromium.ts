@@ -1,0 +1,13 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** How to start the system's Chromium. */
+export function systemChromium(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH.');
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}
