@@ -1,0 +1,3 @@
+export { createProfile, deleteAccount, displayName } from './calls';
+export { LANGUAGES, UNCHOSEN_SETTINGS } from './profile';
+export type { Language, Profile, Role } from './profile';

@@ -1,0 +1,47 @@
+import {
+  createProfile,
+  deleteAccount,
+  displayName,
+  UNCHOSEN_SETTINGS,
+  type Profile,
+} from '@marhala/core/account';
+import { auth, db, rowOf } from '../lib/database';
+import { denial, handle } from '../lib/handler';
+import type { Subject } from '../lib/subject';
+
+async function ensureProfile(uid: string, now: number): Promise<Profile> {
+  // A deleted user's token stays valid for up to an hour, and must not bring the Profile back.
+  const [user] = (await auth.getUsers([{ uid }])).users;
+  if (!user || user.disabled) throw denial();
+  const reference = db.doc(`profiles/${uid}`);
+  return db.runTransaction(async (transaction) => {
+    const existing = rowOf<Profile>(await transaction.get(reference));
+    if (existing) return existing;
+    const fields: Omit<Profile, 'id'> = {
+      authId: uid,
+      displayName: (user.displayName || user.email || uid).slice(0, displayName.maxLength!),
+      role: 'user',
+      ...UNCHOSEN_SETTINGS,
+      createdAt: now,
+    };
+    transaction.create(reference, fields);
+    return { ...fields, id: uid };
+  });
+}
+
+async function erase(uid: string, subjects: Subject[], now: number): Promise<void> {
+  // The Profile goes first, which stops all new writes. The sign-in goes last, so that the
+  // user can ask again if this is cut off.
+  await db.recursiveDelete(db.doc(`profiles/${uid}`));
+  for (const subject of subjects) await subject.forget?.(uid, now);
+  await auth.deleteUsers([uid]);
+}
+
+export function accountSubject(others: Subject[]): Subject {
+  return {
+    handlers: [
+      handle(createProfile, ({ caller, now }) => ensureProfile(caller.id, now)),
+      handle(deleteAccount, ({ caller, now }) => erase(caller.id, others, now)),
+    ],
+  };
+}

@@ -1,0 +1,6 @@
+import type { Subject } from '../lib/subject';
+import type { Services } from '../services';
+
+export function givingSubject(_services: Services): Subject {
+  return { handlers: [] };
+}

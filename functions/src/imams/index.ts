@@ -1,0 +1,5 @@
+import type { Subject } from '../lib/subject';
+
+export function imamsSubject(): Subject {
+  return { handlers: [] };
+}

@@ -1,0 +1,6 @@
+import type { Subject } from '../lib/subject';
+import type { Services } from '../services';
+
+export function sacrificesSubject(_services: Services): Subject {
+  return { handlers: [] };
+}

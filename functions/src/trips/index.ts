@@ -1,0 +1,5 @@
+import type { Subject } from '../lib/subject';
+
+export function tripsSubject(): Subject {
+  return { handlers: [] };
+}
