@@ -1,0 +1,39 @@
+import './plural-rules';
+import { LANGUAGES, type Language } from '@marhala/core/account';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next, useTranslation } from 'react-i18next';
+
+function phoneLanguage(): Language {
+  // Older Android versions still call Indonesian "in".
+  const codes = getLocales().map(({ languageCode }) =>
+    languageCode === 'in' ? 'id' : languageCode,
+  );
+  return codes.find((code): code is Language => LANGUAGES.includes(code as Language)) ?? 'en';
+}
+
+export const i18n = createInstance({
+  lng: phoneLanguage(),
+  fallbackLng: 'en',
+  resources: {},
+  initAsync: false,
+  showSupportNotice: false,
+  // React draws strings as text, so escaping would show as &amp;.
+  interpolation: { escapeValue: false },
+  react: { useSuspense: false },
+}).use(initReactI18next);
+void i18n.init();
+
+export function setLanguage(choice: Language | 'system'): void {
+  const language = choice === 'system' ? phoneLanguage() : choice;
+  if (language !== i18n.language) void i18n.changeLanguage(language);
+}
+
+export function currentLanguage(): Language {
+  return i18n.language as Language;
+}
+
+export function useLanguage(): Language {
+  useTranslation(undefined, { i18n });
+  return currentLanguage();
+}

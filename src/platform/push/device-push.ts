@@ -1,0 +1,3 @@
+import type { Push } from '@/services/push';
+
+export const devicePush: Push = {};
