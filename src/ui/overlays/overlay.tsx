@@ -1,0 +1,84 @@
+import { Fragment, useEffect, useId, useState, type ReactNode } from 'react';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../theme/theme';
+import { size, space, entrance } from '../theme/tokens';
+import { BASE_LAYER, openLayer, useLayers } from './layers';
+import { Toaster } from './toast';
+
+/** Draws the toast, and whatever was presented, while this layer is the topmost. */
+export function LayerHost({ layer = BASE_LAYER }: { layer?: string }): ReactNode {
+  const { open, presented } = useLayers();
+  const mine = presented.filter(({ over }) => over.findLast((id) => open.includes(id)) === layer);
+  return (
+    <>
+      {mine.map(({ id, node }) => (
+        <Fragment key={id}>{node}</Fragment>
+      ))}
+      {open.at(-1) === layer && <Toaster />}
+    </>
+  );
+}
+
+interface OverlayProps {
+  label: string;
+  place: 'bottom' | 'center';
+  onClose(): void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function Overlay({ label, place, onClose, style, children }: OverlayProps): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const layer = useId();
+  const [translateY] = useState(() => new Animated.Value(space.xxxl));
+
+  useEffect(() => openLayer(layer), [layer]);
+  useEffect(() => {
+    const rise = Animated.spring(translateY, { toValue: 0, overshootClamping: true, ...entrance });
+    rise.start();
+    return () => rise.stop();
+  }, [translateY]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <View
+        style={styles.scrim}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, styles[place], { paddingTop: top + space.xl }]}
+      >
+        <Animated.View style={[styles.panel, style, { transform: [{ translateY }] }]}>
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      <LayerHost layer={layer} />
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ color }) => ({
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: color.scrim },
+  stage: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  bottom: { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center', paddingHorizontal: space.lg },
+  panel: { width: '100%', maxWidth: size.column, flexShrink: 1, overflow: 'hidden' },
+}));
