@@ -1,0 +1,3 @@
+export const NextPrayerHero = (): null => null;
+export function usePrayerUpkeep(): void {}
+export const useTodayLine = (): string => '';

@@ -1,0 +1,1 @@
+export { NotFound as QuranScreen } from '@/ui';

@@ -1,0 +1,3 @@
+export { ErrorBoundary, NotFoundScreen } from './dead-ends';
+export { RootLayout } from './root-layout';
+export { TabsLayout } from './tabs-layout';

@@ -1,0 +1,2 @@
+export const TripCard = (): null => null;
+export function useTripSync(): void {}

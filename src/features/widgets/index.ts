@@ -1,0 +1,2 @@
+export function registerWidgets(): void {}
+export function useWidgetSync(): void {}

@@ -1,0 +1,39 @@
+import { loadArabicFont, loadDateDialogs } from '@/ui';
+
+// Most needed first. A feature's `screens` may export `preload` to fetch its text or data too.
+const LOADERS: (() => Promise<object | void>)[] = [
+  () => import('@/features/prayer/screens'),
+  () => import('@/features/trip/screens'),
+  () => import('@/features/quran/screens'),
+  loadArabicFont,
+  () => import('@/features/duas/screens'),
+  () => import('@/features/rites/screens'),
+  () => import('@/features/qibla/screens'),
+  loadDateDialogs,
+  () => import('@/features/me/screens'),
+  () => import('@/features/settings/screens'),
+  () => import('@/features/giving/screens'),
+  () => import('@/features/sacrifices/screens'),
+  () => import('@/features/activity/screens'),
+  () => import('@/features/updates/screens'),
+  () => import('@/features/imams/screens'),
+  () => import('@/features/guides/screens'),
+  () => import('@/features/insurance/screens'),
+  () => import('@/features/visa/screens'),
+];
+
+const idle = (): Promise<unknown> => new Promise((resolve) => setTimeout(resolve, 30));
+
+async function loadAll(): Promise<void> {
+  for (const load of LOADERS) {
+    const screens = (await load()) as { preload?(): Promise<unknown> } | undefined;
+    await screens?.preload?.();
+    await idle();
+  }
+  document.documentElement.dataset.readyOffline = 'true';
+}
+
+/** A browser fetches code as it goes, so fetch the rest now, in case the signal drops. */
+export function preloadScreens(): void {
+  loadAll().catch(() => window.addEventListener('online', preloadScreens, { once: true }));
+}
