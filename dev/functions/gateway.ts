@@ -1,0 +1,2 @@
+export const localGateway = null;
+export const gatewayFunctions = {};

@@ -1,0 +1,2 @@
+export const localPushSender = null;
+export const pushFunctions = {};

@@ -1,0 +1,1 @@
+export async function tickSweep(): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function seedGiving(_now: number): Promise<void> {}

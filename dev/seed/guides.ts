@@ -1,0 +1,1 @@
+export async function seedGuides(_now: number): Promise<void> {}

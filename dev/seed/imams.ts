@@ -1,0 +1,1 @@
+export async function seedImams(_now: number): Promise<void> {}

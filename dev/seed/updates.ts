@@ -1,0 +1,1 @@
+export async function seedUpdates(_now: number): Promise<void> {}

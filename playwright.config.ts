@@ -1,0 +1,32 @@
+import { defineConfig } from '@playwright/test';
+import { systemChromium } from './scripts/lib/chromium';
+import { ports } from './test/support/ports';
+
+const baseURL = `http://127.0.0.1:${ports.app}`;
+
+export default defineConfig({
+  testDir: 'test',
+  testMatch: '**/*.spec.ts',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Asia/Kuala_Lumpur',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: systemChromium(),
+  },
+  webServer: {
+    command: 'node --import tsx test/support/serve.ts',
+    url: baseURL,
+    timeout: 900_000,
+    reuseExistingServer: !process.env.CI,
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
+  },
+});

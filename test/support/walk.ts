@@ -1,0 +1,81 @@
+import AxeBuilder from '@axe-core/playwright';
+import { fromRoot } from '../../scripts/lib/paths';
+import { expect, inKualaLumpur, test } from './browser';
+
+// The narrow window is tall, so that what is below the fold gets checked and pictured too.
+const WINDOWS = [
+  { width: 320, height: 1500, audited: true },
+  { width: 390, height: 844 },
+];
+
+/** Runs in the page: the words that stick out of the window, outside any sideways scroller. */
+function findOverflow() {
+  const scrollsSideways = (element) =>
+    element &&
+    (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
+      scrollsSideways(element.parentElement));
+  return [...document.querySelectorAll('[dir="auto"], input, textarea')]
+    .filter((element) => {
+      const { left, right, width } = element.getBoundingClientRect();
+      const outside = width > 0 && (left < -1 || right > innerWidth + 1);
+      return (
+        outside &&
+        !element.closest('[aria-hidden="true"]') &&
+        !scrollsSideways(element.parentElement)
+      );
+    })
+    .map((element) => element.textContent || element.ariaLabel);
+}
+
+async function seriousFaults(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
+    );
+}
+
+async function lookAt(page, name, language) {
+  await expect(page.getByRole('progressbar', { name: /^(Loading|Memuatkan)$/ })).toHaveCount(0);
+  await page.evaluate(() => document.fonts.ready);
+  for (const { width, height, audited } of WINDOWS) {
+    await page.setViewportSize({ width, height });
+    for (const colorScheme of ['dark', 'light']) {
+      const variant = `${name}.${language}.${width}.${colorScheme}`;
+      await page.emulateMedia({ colorScheme });
+      await page.evaluate(
+        () =>
+          new Promise((resolve) =>
+            requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 1000 })),
+          ),
+      );
+      await page.screenshot({ path: fromRoot('build/screens', `${variant}.png`) });
+      expect.soft(await page.evaluate(findOverflow), `${variant} overflows`).toEqual([]);
+      if (audited) expect.soft(await seriousFaults(page), `${variant} fails axe`).toEqual([]);
+    }
+  }
+}
+
+/**
+ * Walks some screens in English and in Malay. Each `look(name)` saves the screen to
+ * build/screens/ in both themes and widths, and checks it. `say(english, malay)` picks a label.
+ */
+export function walk(title, steps, options = {}) {
+  for (const [language, locale] of [
+    ['en', 'en-GB'],
+    ['ms', 'ms-MY'],
+  ]) {
+    test.describe(() => {
+      test.use({ ...inKualaLumpur, locale, ...options });
+      test(`${title}, in ${language}`, { tag: '@walk' }, async ({ page }) => {
+        test.setTimeout(600_000);
+        const say = (english, malay) => (language === 'en' ? english : malay);
+        await steps({ page, say, look: (name) => lookAt(page, name, language) });
+      });
+    });
+  }
+}
