@@ -1,6 +1,6 @@
 import { loadArabicFont, loadDateDialogs } from '@/ui';
 
-// Most needed first. A feature's `screens` may export `preload` to fetch its text or data too.
+// Most needed first. A feature's `screens` may export `preloadData` to fetch its text or data too.
 const LOADERS: (() => Promise<object | void>)[] = [
   () => import('@/features/prayer/screens'),
   () => import('@/features/trip/screens'),
@@ -26,8 +26,8 @@ const idle = (): Promise<unknown> => new Promise((resolve) => setTimeout(resolve
 
 async function loadAll(): Promise<void> {
   for (const load of LOADERS) {
-    const screens = (await load()) as { preload?(): Promise<unknown> } | undefined;
-    await screens?.preload?.();
+    const screens = (await load()) as { preloadData?(): Promise<unknown> } | undefined;
+    await screens?.preloadData?.();
     await idle();
   }
   document.documentElement.dataset.readyOffline = 'true';

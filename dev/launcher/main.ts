@@ -20,7 +20,7 @@ runServers(async (onExit, exit) => {
     }),
   );
   // Imported now that the Admin SDK points at the emulators.
-  await (await import('./sweep')).tickSweep();
+  await (await import('./sweep')).startSweepTimer();
 
   const expo = spawn(
     process.execPath,

@@ -1,1 +1,1 @@
-export async function tickSweep(): Promise<void> {}
+export async function startSweepTimer(): Promise<void> {}

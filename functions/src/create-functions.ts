@@ -1,40 +1,40 @@
-import { accountSubject } from './account';
-import { bookingsSubject } from './bookings';
-import { checkoutSubject } from './checkout';
-import { givingSubject } from './giving';
-import { imamsSubject } from './imams';
-import { insuranceSubject } from './insurance';
+import { createAccountModule } from './account';
+import { createBookingsModule } from './bookings';
+import { createCheckoutModule } from './checkout';
+import { createGivingModule } from './giving';
+import { createImamsModule } from './imams';
+import { createInsuranceModule } from './insurance';
 import { createApi } from './lib/api';
-import type { Subject } from './lib/subject';
-import { pushSubject } from './push';
-import { sacrificesSubject } from './sacrifices';
+import type { ServerModule } from './lib/server-module';
+import { createPushModule } from './push';
+import { createSacrificesModule } from './sacrifices';
 import type { Services } from './services';
-import { staffSubject } from './staff';
-import { tripsSubject } from './trips';
-import { updatesSubject } from './updates';
-import { visasSubject } from './visas';
+import { createStaffModule } from './staff';
+import { createTripsModule } from './trips';
+import { createUpdatesModule } from './updates';
+import { createVisasModule } from './visas';
 
 /** Every Cloud Function, by name. */
 export function createFunctions(services: Services): Record<string, unknown> {
-  const sellers = [
-    givingSubject(services),
-    sacrificesSubject(services),
-    visasSubject(services),
-    insuranceSubject(services),
-    bookingsSubject(services),
+  const orderModules = [
+    createGivingModule(services),
+    createSacrificesModule(services),
+    createVisasModule(services),
+    createInsuranceModule(services),
+    createBookingsModule(services),
   ];
-  const areas: Subject[] = [
-    ...sellers,
-    checkoutSubject(services, sellers),
-    tripsSubject(),
-    imamsSubject(),
-    updatesSubject(services),
-    pushSubject(services),
-    staffSubject(),
+  const featureModules: ServerModule[] = [
+    ...orderModules,
+    createCheckoutModule(services, orderModules),
+    createTripsModule(),
+    createImamsModule(),
+    createUpdatesModule(services),
+    createPushModule(services),
+    createStaffModule(),
   ];
-  const subjects = [...areas, accountSubject(areas)];
+  const serverModules = [...featureModules, createAccountModule(featureModules)];
   return Object.assign(
-    { api: createApi(subjects.flatMap((subject) => subject.handlers)) },
-    ...subjects.map((subject) => subject.functions),
+    { api: createApi(serverModules.flatMap((serverModule) => serverModule.handlers)) },
+    ...serverModules.map((serverModule) => serverModule.functions),
   );
 }

@@ -1,18 +1,18 @@
 import { createProfile, deleteAccount } from '@marhala/core/account';
-import { callAs, db, newPerson, signInToAuth, uniqueId } from '../support/backend';
+import { callAs, db, createUser, signInToAuth, createUniqueId } from '../support/backend';
 
 test('the first sign-in creates a plain Profile, and later ones keep it', async () => {
-  const person = await signInToAuth({ email: `${uniqueId()}@marhala.test`, name: 'Budi' });
-  const profile = await callAs(person, createProfile, { role: 'staff' });
+  const user = await signInToAuth({ email: `${createUniqueId()}@marhala.test`, name: 'Budi' });
+  const profile = await callAs(user, createProfile, { role: 'staff' });
   expect(profile).toMatchObject({
-    id: person.uid,
-    authId: person.uid,
+    id: user.uid,
+    authId: user.uid,
     displayName: 'Budi',
     role: 'user',
   });
 
-  await db.doc(`profiles/${person.uid}`).update({ locale: 'id' });
-  expect(await callAs(person, createProfile)).toEqual({ ...profile, locale: 'id' });
+  await db.doc(`profiles/${user.uid}`).update({ locale: 'id' });
+  expect(await callAs(user, createProfile)).toEqual({ ...profile, locale: 'id' });
 });
 
 test('a guest gets no Profile, and an unknown call is refused', async () => {
@@ -23,9 +23,9 @@ test('a guest gets no Profile, and an unknown call is refused', async () => {
 });
 
 test("a deleted user's token cannot bring the Profile back", async () => {
-  const person = await newPerson();
-  await callAs(person, deleteAccount);
-  await expect(callAs(person, createProfile)).rejects.toMatchObject({
+  const user = await createUser();
+  await callAs(user, deleteAccount);
+  await expect(callAs(user, createProfile)).rejects.toMatchObject({
     status: 'PERMISSION_DENIED',
   });
 });

@@ -1,26 +1,22 @@
-import { newPerson, uniqueId } from '../support/backend';
-import { whoMay } from '../support/rules';
+import { createUsersByRole, createUniqueId } from '../support/backend';
+import { listAllowedUsers } from '../support/rules';
 
-let people, path;
+let users, path;
 beforeAll(async () => {
-  people = {
-    guest: null,
-    owner: await newPerson(),
-    other: await newPerson(),
-    guide: await newPerson('mutawwif'),
-    staff: await newPerson('staff'),
-  };
-  path = `profiles/${people.owner.uid}`;
+  users = await createUsersByRole();
+  path = `profiles/${users.owner.uid}`;
 });
 
 test('a Profile is read by its owner and staff', async () => {
-  expect(await whoMay(people, (db) => db.doc(path).get())).toEqual(['owner', 'staff']);
-  expect(await whoMay(people, (db) => db.collection('profiles').limit(1).get())).toEqual(['staff']);
+  expect(await listAllowedUsers(users, (db) => db.doc(path).get())).toEqual(['owner', 'staff']);
+  expect(await listAllowedUsers(users, (db) => db.collection('profiles').limit(1).get())).toEqual([
+    'staff',
+  ]);
 });
 
 test('only its owner changes the name, language and prayer method', async () => {
   const change = { displayName: 'Hajar', locale: 'ms', prayerMethod: 'jakim' };
-  expect(await whoMay(people, (db) => db.doc(path).update(change))).toEqual(['owner']);
+  expect(await listAllowedUsers(users, (db) => db.doc(path).update(change))).toEqual(['owner']);
 });
 
 test.each([
@@ -32,18 +28,20 @@ test.each([
   { prayerMethod: 'mine' },
   { extra: 1 },
 ])('nobody writes %j', async (change) => {
-  expect(await whoMay(people, (db) => db.doc(path).update(change))).toEqual([]);
+  expect(await listAllowedUsers(users, (db) => db.doc(path).update(change))).toEqual([]);
 });
 
 test('no client creates or deletes a Profile', async () => {
-  const newcomer = { uid: uniqueId() };
+  const newcomer = { uid: createUniqueId() };
   expect(
-    await whoMay({ newcomer }, (db) => db.doc(`profiles/${newcomer.uid}`).set({ role: 'user' })),
+    await listAllowedUsers({ newcomer }, (db) =>
+      db.doc(`profiles/${newcomer.uid}`).set({ role: 'user' }),
+    ),
   ).toEqual([]);
-  expect(await whoMay(people, (db) => db.doc(path).delete())).toEqual([]);
+  expect(await listAllowedUsers(users, (db) => db.doc(path).delete())).toEqual([]);
 });
 
 test('a collection that the rules do not name is closed', async () => {
-  expect(await whoMay(people, (db) => db.doc('elsewhere/x').get())).toEqual([]);
-  expect(await whoMay(people, (db) => db.doc('elsewhere/x').set({}))).toEqual([]);
+  expect(await listAllowedUsers(users, (db) => db.doc('elsewhere/x').get())).toEqual([]);
+  expect(await listAllowedUsers(users, (db) => db.doc('elsewhere/x').set({}))).toEqual([]);
 });

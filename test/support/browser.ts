@@ -33,7 +33,7 @@ export const test = base.extend({
     { auto: true },
   ],
   /** Opens a page in a second browser, with storage of its own. */
-  anotherPhone: async ({ browser, consoleErrors }, provide) => {
+  openSecondDevice: async ({ browser, consoleErrors }, provide) => {
     const contexts = [];
     await provide(async (options = {}) => {
       const context = await browser.newContext(options);
@@ -45,28 +45,28 @@ export const test = base.extend({
   },
 });
 
-export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 /** Text on the screen in front. Screens behind it stay in the page, hidden. */
-export const shown = (scope, text, options) =>
+export const getVisibleText = (scope, text, options) =>
   scope.getByText(text, options).filter({ visible: true });
 
 /** Goes through the sign-in sheet that is already open. */
-export async function finishSignIn(page, person) {
+export async function finishSignIn(page, user) {
   await page.getByRole('button', { name: /Google/ }).click();
-  await page.getByLabel('Account name').fill(person.name);
-  await page.getByLabel('Account email').fill(person.email);
-  await button(page, 'Use this account').click();
+  await page.getByLabel('Account name').fill(user.name);
+  await page.getByLabel('Account email').fill(user.email);
+  await getButton(page, 'Use this account').click();
   await expect(page.getByRole('dialog', { name: /^(Sign in|Log masuk|Masuk)$/ })).toBeHidden({
     timeout: 30_000,
   });
 }
 
 /** Signs in under Me, then opens `path`. */
-export async function signIn(page, person, path) {
+export async function signIn(page, user, path) {
   await page.goto('/me');
-  await button(page, /^(Sign in|Log masuk|Masuk)$/).click();
-  await finishSignIn(page, person);
+  await getButton(page, /^(Sign in|Log masuk|Masuk)$/).click();
+  await finishSignIn(page, user);
   if (path) await page.goto(path);
 }
 
@@ -86,16 +86,16 @@ export async function restartOffline(page, path = page.url()) {
   await page.addInitScript(() => {
     Object.defineProperty(navigator, 'onLine', {
       configurable: true,
-      get: () => !sessionStorage.noSignal,
+      get: () => !sessionStorage.offline,
     });
   });
-  await page.evaluate(() => sessionStorage.setItem('noSignal', 'true'));
+  await page.evaluate(() => sessionStorage.setItem('offline', 'true'));
   await page.context().setOffline(false);
   await page.goto(path);
   return async function reconnect() {
     await page.unrouteAll();
     await page.evaluate(() => {
-      sessionStorage.removeItem('noSignal');
+      sessionStorage.removeItem('offline');
       window.dispatchEvent(new Event('online'));
     });
   };

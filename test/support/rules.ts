@@ -15,28 +15,28 @@ beforeAll(async () => {
 });
 afterAll(() => environment.cleanup());
 
-/** Firestore as a person's app sees it, behind the rules. Null is a guest. */
-export function clientOf(person) {
-  if (!clients.has(person)) {
-    const context = person
-      ? environment.authenticatedContext(person.uid)
+/** Firestore as a user's app sees it, behind the rules. Null is a guest. */
+export function getClientFirestore(user) {
+  if (!clients.has(user)) {
+    const context = user
+      ? environment.authenticatedContext(user.uid)
       : environment.unauthenticatedContext();
-    clients.set(person, context.firestore());
+    clients.set(user, context.firestore());
   }
-  return clients.get(person);
+  return clients.get(user);
 }
 
-const DENIALS = ['permission-denied', 'PERMISSION_DENIED', 'UNAUTHENTICATED'];
+const DENIAL_CODES = ['permission-denied', 'PERMISSION_DENIED', 'UNAUTHENTICATED'];
 
-/** Tries something as each of `people`, in order, and returns the names of those not denied. */
-export async function whoMay(people, attempt) {
+/** Tries something as each of `users`, in order, and returns the names of those not denied. */
+export async function listAllowedUsers(users, attempt) {
   const allowed = [];
-  for (const [name, person] of Object.entries(people)) {
+  for (const [name, user] of Object.entries(users)) {
     try {
-      await attempt(clientOf(person), person);
+      await attempt(getClientFirestore(user), user);
       allowed.push(name);
     } catch (error) {
-      if (!DENIALS.includes(error.code ?? error.status)) throw error;
+      if (!DENIAL_CODES.includes(error.code ?? error.status)) throw error;
     }
   }
   return allowed;

@@ -7,7 +7,7 @@ import {
 } from '@marhala/core/account';
 import { auth, db, rowOf } from '../lib/database';
 import { denial, handle } from '../lib/handler';
-import type { Subject } from '../lib/subject';
+import type { ServerModule } from '../lib/server-module';
 
 async function ensureProfile(uid: string, now: number): Promise<Profile> {
   // A deleted user's token stays valid for up to an hour, and must not bring the Profile back.
@@ -29,19 +29,19 @@ async function ensureProfile(uid: string, now: number): Promise<Profile> {
   });
 }
 
-async function erase(uid: string, subjects: Subject[], now: number): Promise<void> {
+async function deleteUser(uid: string, serverModules: ServerModule[], now: number): Promise<void> {
   // The Profile goes first, which stops all new writes. The sign-in goes last, so that the
   // user can ask again if this is cut off.
   await db.recursiveDelete(db.doc(`profiles/${uid}`));
-  for (const subject of subjects) await subject.forget?.(uid, now);
+  for (const serverModule of serverModules) await serverModule.deleteUserData?.(uid, now);
   await auth.deleteUsers([uid]);
 }
 
-export function accountSubject(others: Subject[]): Subject {
+export function createAccountModule(featureModules: ServerModule[]): ServerModule {
   return {
     handlers: [
       handle(createProfile, ({ caller, now }) => ensureProfile(caller.id, now)),
-      handle(deleteAccount, ({ caller, now }) => erase(caller.id, others, now)),
+      handle(deleteAccount, ({ caller, now }) => deleteUser(caller.id, featureModules, now)),
     ],
   };
 }

@@ -1,6 +1,9 @@
-import type { Subject } from '../lib/subject';
+import type { ServerModule } from '../lib/server-module';
 import type { Services } from '../services';
 
-export function checkoutSubject(_services: Services, _sellers: Subject[]): Subject {
+export function createCheckoutModule(
+  _services: Services,
+  _orderModules: ServerModule[],
+): ServerModule {
   return { handlers: [] };
 }

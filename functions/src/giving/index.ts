@@ -1,6 +1,6 @@
-import type { Subject } from '../lib/subject';
+import type { ServerModule } from '../lib/server-module';
 import type { Services } from '../services';
 
-export function givingSubject(_services: Services): Subject {
+export function createGivingModule(_services: Services): ServerModule {
   return { handlers: [] };
 }

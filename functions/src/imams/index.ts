@@ -1,5 +1,5 @@
-import type { Subject } from '../lib/subject';
+import type { ServerModule } from '../lib/server-module';
 
-export function imamsSubject(): Subject {
+export function createImamsModule(): ServerModule {
   return { handlers: [] };
 }

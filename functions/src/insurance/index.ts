@@ -1,6 +1,6 @@
-import type { Subject } from '../lib/subject';
+import type { ServerModule } from '../lib/server-module';
 import type { Services } from '../services';
 
-export function insuranceSubject(_services: Services): Subject {
+export function createInsuranceModule(_services: Services): ServerModule {
   return { handlers: [] };
 }

@@ -1,6 +1,6 @@
-import type { Subject } from '../lib/subject';
+import type { ServerModule } from '../lib/server-module';
 import type { Services } from '../services';
 
-export function sacrificesSubject(_services: Services): Subject {
+export function createSacrificesModule(_services: Services): ServerModule {
   return { handlers: [] };
 }

@@ -1,5 +1,5 @@
-import type { Subject } from '../lib/subject';
+import type { ServerModule } from '../lib/server-module';
 
-export function staffSubject(): Subject {
+export function createStaffModule(): ServerModule {
   return { handlers: [] };
 }

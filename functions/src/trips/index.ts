@@ -1,5 +1,5 @@
-import type { Subject } from '../lib/subject';
+import type { ServerModule } from '../lib/server-module';
 
-export function tripsSubject(): Subject {
+export function createTripsModule(): ServerModule {
   return { handlers: [] };
 }

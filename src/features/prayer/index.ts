@@ -1,3 +1,3 @@
 export const NextPrayerHero = (): null => null;
-export function usePrayerUpkeep(): void {}
+export function usePrayerBackgroundTasks(): void {}
 export const useTodayLine = (): string => '';

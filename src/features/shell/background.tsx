@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useProfileSetting, useProfileWatch } from '@/features/account';
-import { usePrayerUpkeep } from '@/features/prayer';
+import { usePrayerBackgroundTasks } from '@/features/prayer';
 import { usePreferences } from '@/features/preferences';
 import { usePushDelivery } from '@/features/push';
 import { useTripSync } from '@/features/trip';
@@ -15,12 +15,12 @@ interface BackgroundProps {
   onStart(): void;
 }
 
-function Upkeep({ onStart }: BackgroundProps): null {
+function BackgroundTasks({ onStart }: BackgroundProps): null {
   const t = useCommon();
   const chosenLanguage = usePreferences((state) => state.language);
   useProfileWatch();
   useProfileSetting('locale', chosenLanguage, (language) => usePreferences.setState({ language }));
-  usePrayerUpkeep();
+  usePrayerBackgroundTasks();
   useTripSync();
   useWidgetSync();
   usePushDelivery();
@@ -36,5 +36,5 @@ export function Background(props: BackgroundProps): ReactNode {
     const timer = setTimeout(() => setStarted(true), FIRST_SCREEN_MS);
     return () => clearTimeout(timer);
   }, []);
-  return started && <Upkeep {...props} />;
+  return started && <BackgroundTasks {...props} />;
 }

@@ -3,7 +3,7 @@ import { fromRoot } from '../../scripts/lib/paths';
 import { expect, inKualaLumpur, test } from './browser';
 
 // The narrow window is tall, so that what is below the fold gets checked and pictured too.
-const WINDOWS = [
+const VIEWPORTS = [
   { width: 320, height: 1500, audited: true },
   { width: 390, height: 844 },
 ];
@@ -27,7 +27,7 @@ function findOverflow() {
     .map((element) => element.textContent || element.ariaLabel);
 }
 
-async function seriousFaults(page) {
+async function findAxeViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
@@ -39,10 +39,10 @@ async function seriousFaults(page) {
     );
 }
 
-async function lookAt(page, name, language) {
+async function captureAndAudit(page, name, language) {
   await expect(page.getByRole('progressbar', { name: /^(Loading|Memuatkan)$/ })).toHaveCount(0);
   await page.evaluate(() => document.fonts.ready);
-  for (const { width, height, audited } of WINDOWS) {
+  for (const { width, height, audited } of VIEWPORTS) {
     await page.setViewportSize({ width, height });
     for (const colorScheme of ['dark', 'light']) {
       const variant = `${name}.${language}.${width}.${colorScheme}`;
@@ -55,26 +55,30 @@ async function lookAt(page, name, language) {
       );
       await page.screenshot({ path: fromRoot('build/screens', `${variant}.png`) });
       expect.soft(await page.evaluate(findOverflow), `${variant} overflows`).toEqual([]);
-      if (audited) expect.soft(await seriousFaults(page), `${variant} fails axe`).toEqual([]);
+      if (audited) expect.soft(await findAxeViolations(page), `${variant} fails axe`).toEqual([]);
     }
   }
 }
 
 /**
- * Walks some screens in English and in Malay. Each `look(name)` saves the screen to
- * build/screens/ in both themes and widths, and checks it. `say(english, malay)` picks a label.
+ * Defines a test that visits screens in English and in Malay. Each `captureScreen(name)` saves the screen to
+ * build/screens/ in both themes and widths, and checks it. `selectLabel(english, malay)` picks a label.
  */
-export function walk(title, steps, options = {}) {
+export function defineScreenTest(title, steps, options = {}) {
   for (const [language, locale] of [
     ['en', 'en-GB'],
     ['ms', 'ms-MY'],
   ]) {
     test.describe(() => {
       test.use({ ...inKualaLumpur, locale, ...options });
-      test(`${title}, in ${language}`, { tag: '@walk' }, async ({ page }) => {
+      test(`${title}, in ${language}`, { tag: '@screens' }, async ({ page }) => {
         test.setTimeout(600_000);
-        const say = (english, malay) => (language === 'en' ? english : malay);
-        await steps({ page, say, look: (name) => lookAt(page, name, language) });
+        const selectLabel = (english, malay) => (language === 'en' ? english : malay);
+        await steps({
+          page,
+          selectLabel,
+          captureScreen: (name) => captureAndAudit(page, name, language),
+        });
       });
     });
   }
