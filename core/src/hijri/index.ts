@@ -1,0 +1,2 @@
+export * from './hijri-date';
+export * from './month-names';

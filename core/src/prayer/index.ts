@@ -1,0 +1,5 @@
+export { resolveMethod, type Method } from './methods';
+export * from './place';
+export { prayerDay, type PrayerDay } from './prayer-day';
+export * from './settings';
+export * from './timeline';
