@@ -21,6 +21,6 @@ export function portsFrom(appPort: number): Ports {
   return Object.fromEntries(SERVICES.map((name, index) => [name, appPort + index])) as Ports;
 }
 
-export function functionUrl(host: string, ports: Ports, name: string): string {
+export function functionUrl(host: string, ports: Pick<Ports, 'functions'>, name: string): string {
   return `http://${host}:${ports.functions}/${PROJECT_ID}/us-central1/${name}`;
 }

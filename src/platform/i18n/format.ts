@@ -28,7 +28,7 @@ export interface Format {
   ago(instant: Instant, now: number): string;
   duration(minutes: number): string;
   number(value: number, decimals?: number): string;
-  money(cents: number, currency: string): string;
+  money(cents: number, currency: string, decimals?: 0 | 2): string;
 }
 
 function createFormat(language: Language): Format {
@@ -64,8 +64,8 @@ function createFormat(language: Language): Format {
       if (total < 60) return minutes;
       return total % 60 ? `${hours} ${minutes}` : hours;
     },
-    money: (cents, currency) =>
-      `${CURRENCY_SIGNS[currency] ?? currency}\u00A0${number(cents / 100, 2)}`,
+    money: (cents, currency, decimals = 2) =>
+      `${CURRENCY_SIGNS[currency] ?? currency}\u00A0${number(cents / 100, decimals)}`,
   };
 }
 

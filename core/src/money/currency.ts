@@ -1,0 +1,4 @@
+/** The currencies that staff can price in. Each has 100 minor units. */
+export const CURRENCIES = ['MYR', 'SGD', 'SAR', 'USD'] as const;
+
+export const DEFAULT_CURRENCY = 'MYR';

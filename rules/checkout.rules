@@ -1,0 +1,3 @@
+match /payments/{paymentId} {
+  allow read: if isOwnerOrStaff();
+}

@@ -1,0 +1,10 @@
+export { AmountField } from './amount-field';
+export { OrderCard } from './order-card';
+export { OrderList } from './order-list';
+export { OrderQueue } from './order-queue';
+export type { QueueAction } from './order-sheet';
+export { describePaymentStatus, type ActivitySource, type OrderSummary } from './order-summary';
+export { PayButton } from './pay-button';
+export { PaymentPanel } from './payment-panel';
+export { useOrderId } from './use-order-id';
+export { usePayment } from './use-payment';

@@ -1,0 +1,55 @@
+export const en = {
+  pay: 'Pay',
+  payAmount: 'Pay {{amount}}',
+  billTitle: 'Payment',
+  total: 'Total',
+  interrupted: "Your order is saved, but the payment wasn't completed.",
+  status: {
+    unpaid: 'Not paid',
+    pending: 'Payment pending',
+    failed: 'Payment failed',
+    paid: 'Paid',
+    refund_due: 'Refund due',
+    refunded: 'Refunded',
+  },
+  help: {
+    pending:
+      "We haven't received this payment. If you have already paid, wait: this page will update by itself. If not, try again.",
+    failed: 'The payment was declined and you were not charged. Try again, or use another card.',
+    refund_due: 'This amount is owed back to you. Our staff will return it the way you paid.',
+    refunded: 'This amount was returned the way you paid. Your bank may take some days to show it.',
+  },
+  duplicate: {
+    refundDue: 'This was paid twice. The extra {{amount}} is owed back to you.',
+    refunded: 'This was paid twice. The extra {{amount}} has been refunded.',
+  },
+  unavailable: {
+    title: 'Payments are not available',
+    message: "This version of Marhala can't take payments. You won't be charged.",
+  },
+  refusal: {
+    alreadyPaid: 'This has already been paid.',
+    notPayable: 'This can no longer be paid. You were not charged.',
+    invalidStatusChange: 'This order has changed since you opened it. Close it and look again.',
+  },
+  receipt: {
+    title: 'Receipt',
+    heading: 'Marhala receipt',
+    paidAt: 'Payment date',
+    number: 'Receipt no.',
+    status: 'Status',
+    share: 'Share receipt',
+  },
+  amount: {
+    suggestions: 'Suggestions',
+    empty: 'Enter an amount.',
+    notANumber: 'Use digits for the amount, like 20 or 20.50.',
+    negative: "The amount can't be negative.",
+    ambiguous: 'That could mean more than one amount. Write it like 1000 or 1000.50.',
+    tooManyDecimals: 'Use at most two decimal places, like 20.50.',
+    wrongCurrency: 'That is another currency. Enter the amount in {{currency}}.',
+    belowMinimum: 'The minimum amount is {{minimum}}.',
+    aboveMaximum: 'The maximum amount is {{maximum}}.',
+  },
+  queue: { filter: 'Show', empty: 'Nothing here', saved: 'Change saved.' },
+};

@@ -1,0 +1,30 @@
+import { callAs, getFunctionUrl } from './backend';
+import { startPayment } from '@marhala/core/checkout';
+import { postSignedNotice } from '../../dev/functions/gateway-notices';
+
+/** Delivers a signed gateway notice, and resolves once the server has settled it. */
+export function sendPaymentNotice(paymentId, outcome) {
+  return postSignedNotice(getFunctionUrl('paymentWebhook'), { paymentId, outcome });
+}
+
+async function settleNewAttempt(user, orderReference, outcome) {
+  const { paymentId } = await callAs(user, startPayment, orderReference);
+  await sendPaymentNotice(paymentId, outcome);
+  return paymentId;
+}
+
+/** Pays `{ collection, orderId }` as `user`. Resolves to the paymentId. */
+export const payOrder = (user, orderReference) => settleNewAttempt(user, orderReference, 'paid');
+
+export const declineOrder = (user, orderReference) =>
+  settleNewAttempt(user, orderReference, 'failed');
+
+const CARD_LABELS = { approved: /Test card that pays/, declined: /Test card that is declined/ };
+
+/** Completes the gateway sheet that Pay or Retry opens. `card` is `approved` or `declined`. */
+export async function submitTestCard(page, card = 'approved') {
+  const sheet = page.getByRole('dialog', { name: 'Test gateway' });
+  await sheet.getByRole('radio', { name: CARD_LABELS[card] }).click();
+  await sheet.getByRole('button', { name: 'Confirm payment' }).click();
+  await sheet.waitFor({ state: 'hidden' });
+}
