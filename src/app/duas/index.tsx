@@ -1,0 +1,6 @@
+import { lazyScreen } from '@/ui';
+
+export default lazyScreen(
+  () => import('@/features/duas/screens'),
+  (screens) => screens.DuasScreen,
+);
