@@ -2,7 +2,7 @@ export { currentProfile, useProfile } from './account-store';
 export { RoleOnly, SignedInOnly } from './gates';
 export { LiveContent, SavedBanner } from './live-content';
 export { leaveAccount, useSignOut, warnBeforeSignOut } from './sign-out';
-export { requireSignIn } from './sign-in-sheet';
+export { promptSignIn, requireSignIn } from './sign-in-sheet';
 export { useProfileSetting } from './use-profile-setting';
 export { useProfileWatch } from './use-profile-watch';
 export { useServerAction } from './use-server-action';

@@ -10,10 +10,10 @@ const styles = StyleSheet.create({
 });
 
 /** A route's screen. Its feature's code is loaded when it is first opened. */
-export function lazyScreen<Module>(
+export function lazyScreen<Module, Props extends object>(
   load: () => Promise<Module>,
-  pick: (screens: Module) => ComponentType,
-): ComponentType {
+  pick: (screens: Module) => ComponentType<Props>,
+): ComponentType<Props> {
   return lazyComponent(
     load,
     pick,
