@@ -4,6 +4,7 @@ import { loadArabicFont, loadDateDialogs } from '@/ui';
 const LOADERS: (() => Promise<object | void>)[] = [
   () => import('@/features/prayer/screens'),
   () => import('@/features/trip/screens'),
+  () => import('@/features/checklist/screens'),
   () => import('@/features/quran/screens'),
   loadArabicFont,
   () => import('@/features/duas/screens'),

@@ -1,6 +1,6 @@
 import { lazyScreen } from '@/ui';
 
 export default lazyScreen(
-  () => import('@/features/trip/screens'),
-  (screens) => screens.TripScreen,
+  () => import('@/features/checklist/screens'),
+  (screens) => screens.TripTabScreen,
 );

@@ -1,0 +1,21 @@
+import type { ChecklistEntry, SavedItem, SavedTrip } from '../store/stores';
+import type { ConflictResolver } from './collection';
+
+/** A trip's fields constrain each other, so the last device to sync wins whole. Deletion is final. */
+export const resolveTripConflict: ConflictResolver<SavedTrip> = ({ local, remote }) =>
+  remote ? local : undefined;
+
+export const resolveChecklistConflict: ConflictResolver<ChecklistEntry> = ({ local }) => local;
+
+/** Merges by field, and never lets a regenerated suggestion overwrite a user's edit. */
+export const resolveItemConflict: ConflictResolver<SavedItem> = ({ local, remote, mark }) => {
+  // `origin` changes back to `generated` when the user undoes an edit.
+  const isLocalUserEdit = local?.origin === 'edited' || mark.changedFields.includes('origin');
+  const isRegenerated = mark.isReplaced || mark.changedFields.includes('plannedAt');
+  if (isRegenerated && !isLocalUserEdit && remote?.origin === 'edited') return remote;
+  if (isRegenerated || !local || !remote) return local;
+  const localChanges = Object.entries(local).filter(([field]) =>
+    mark.changedFields.includes(field),
+  );
+  return { ...remote, ...Object.fromEntries(localChanges) };
+};
