@@ -28,7 +28,7 @@ export { goBack } from './frame/header';
 export { lazyScreen } from './frame/lazy-screen';
 export { Screen } from './frame/screen';
 export { TabBar } from './frame/tab-bar';
-export { confirm } from './overlays/dialog';
+export { confirm, confirmDiscard } from './overlays/dialog';
 export { present } from './overlays/layers';
 export { LayerHost } from './overlays/overlay';
 export { copyText, shareFile, shareText } from './overlays/share';

@@ -33,6 +33,11 @@ interface LiveOptions {
   saveFor?: Owner;
 }
 
+interface LiveQueryOptions extends LiveOptions {
+  /** A stable key for the saved copy, for a query whose bounds move with the current date. */
+  snapshotName?: string;
+}
+
 interface Heard<Data> {
   key: string;
   status: Status;
@@ -124,8 +129,11 @@ export function useLiveDoc<Row>(path: string | null, options: LiveOptions = {}):
   return useLive(path, options);
 }
 
-export function useLiveQuery<Row>(spec: QuerySpec | null, options: LiveOptions = {}): Live<Row[]> {
-  return useLive(spec, options);
+export function useLiveQuery<Row>(
+  spec: QuerySpec | null,
+  options: LiveQueryOptions = {},
+): Live<Row[]> {
+  return useLive(spec, options, options.snapshotName);
 }
 
 /** A live query that grows by `spec.limit` rows at a time. */
