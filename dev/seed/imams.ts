@@ -1,1 +1,50 @@
-export async function seedImams(_now: number): Promise<void> {}
+import {
+  addWeeks,
+  getScheduleId,
+  getWeekStart,
+  listMosquePrayers,
+  SCHEDULES_COLLECTION,
+  type ImamSchedule,
+} from '@marhala/core/imams';
+import { MOSQUES, type Mosque } from '@marhala/core/mosques';
+import { addDays, dateIn, eachDate, SAUDI_ZONE } from '@marhala/core/time';
+import { db } from '@marhala/functions/lib/database';
+
+const SAMPLE_NAMES: Record<Mosque, { imams: string[]; muezzins: string[] }> = {
+  masjid_al_haram: {
+    imams: ['Idris', 'Harun', 'Yunus', 'Ilyas', 'Zakaria', 'Luqman'],
+    muezzins: ['Anas', 'Jabir', 'Tamim'],
+  },
+  masjid_nabawi: {
+    imams: ['Dawud', 'Ayyub', 'Yahya', 'Ishaq', 'Shuaib', 'Imran'],
+    muezzins: ['Salman', 'Ammar', 'Zubair'],
+  },
+};
+
+function getSampleName(names: string[], index: number): string {
+  return `${names[index % names.length]} (sample)`;
+}
+
+/** Seeds last week, this week and two days of the next, which leaves the rest unannounced. */
+export async function seedImams(now: number): Promise<void> {
+  const weekStart = getWeekStart(dateIn(now, SAUDI_ZONE));
+  const dates = eachDate(addWeeks(weekStart, -1), addDays(addWeeks(weekStart, 1), 1));
+  const batch = db.batch();
+  for (const mosque of MOSQUES) {
+    const { imams, muezzins } = SAMPLE_NAMES[mosque];
+    const slots = dates.flatMap((date) => listMosquePrayers(mosque, date, []));
+    slots.forEach(({ date, prayer }, index) => {
+      const hasReserve = prayer === 'fajr' || prayer === 'jumuah';
+      const fields: Omit<ImamSchedule, 'id'> = {
+        mosque,
+        date,
+        prayer,
+        imamName: `Sheikh ${getSampleName(imams, index)}`,
+        reserveName: hasReserve ? `Sheikh ${getSampleName(imams, index + 3)}` : '',
+        muezzinName: getSampleName(muezzins, index),
+      };
+      batch.set(db.collection(SCHEDULES_COLLECTION).doc(getScheduleId(mosque, fields)), fields);
+    });
+  }
+  await batch.commit();
+}

@@ -1,1 +1,2 @@
-export {};
+export { ImamEditorScreen } from './editor/editor-screen';
+export { ImamsScreen } from './imams-screen';

@@ -1,0 +1,2 @@
+export * from './mosque-day';
+export * from './schedule';

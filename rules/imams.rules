@@ -1,0 +1,3 @@
+match /imamSchedules/{scheduleId} {
+  allow read: if true;
+}

@@ -1,0 +1,2 @@
+export { ImamSchedule } from './imam-schedule';
+export { useImamName } from './use-schedule';
