@@ -3,5 +3,9 @@ export type Notice =
   | { kind: 'alert'; updateId: string }
   | { kind: 'bookingRequested'; profileId: string; bookingId: string }
   | { kind: 'bookingAccepted'; profileId: string; bookingId: string; payBy: number }
-  | { kind: 'bookingExpired'; profileId: string; bookingId: string }
+  | {
+      kind: 'bookingExpired' | 'bookingDeclined' | 'bookingCancelled';
+      profileId: string;
+      bookingId: string;
+    }
   | { kind: 'visaApproved' | 'visaRejected'; profileId: string; applicationId: string };

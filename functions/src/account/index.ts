@@ -8,6 +8,7 @@ import {
 import { auth, db, rowOf } from '../lib/database';
 import { denial, handle } from '../lib/handler';
 import type { ServerModule } from '../lib/server-module';
+import { assertNotLastStaff } from '../staff';
 
 async function ensureProfile(uid: string, now: number): Promise<Profile> {
   // A deleted user's token stays valid for up to an hour, and must not bring the Profile back.
@@ -29,10 +30,21 @@ async function ensureProfile(uid: string, now: number): Promise<Profile> {
   });
 }
 
+/** Refuses with `lastStaff`, before anything is deleted, if `uid` is the only staff member. */
+async function deleteProfile(uid: string): Promise<void> {
+  const reference = db.doc(`profiles/${uid}`);
+  await db.runTransaction(async (transaction) => {
+    const profile = rowOf<Profile>(await transaction.get(reference));
+    if (profile) await assertNotLastStaff(transaction, profile);
+    transaction.delete(reference);
+  });
+  await db.recursiveDelete(reference);
+}
+
 async function deleteUser(uid: string, serverModules: ServerModule[], now: number): Promise<void> {
   // The Profile goes first, which stops all new writes. The sign-in goes last, so that the
   // user can ask again if this is cut off.
-  await db.recursiveDelete(db.doc(`profiles/${uid}`));
+  await deleteProfile(uid);
   for (const serverModule of serverModules) await serverModule.deleteUserData?.(uid, now);
   await auth.deleteUsers([uid]);
 }

@@ -1,0 +1,3 @@
+match /auditLog/{entryId} {
+  allow read: if isStaff();
+}

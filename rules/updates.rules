@@ -1,0 +1,3 @@
+match /haramainUpdates/{updateId} {
+  allow read: if true;
+}
