@@ -1,4 +1,4 @@
-export { GreenDome, Kaaba } from './art/landmarks';
+export { Figure, GreenDome, Kaaba, type FigureProps } from './art/landmarks';
 export { starPath } from './art/star-path';
 export { ArabicText } from './basics/arabic-text';
 export { Column, Row } from './basics/flow';

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 import { Circle, Ellipse, Path, Svg } from 'react-native-svg';
 import { art } from '../theme/palettes';
 
-interface FigureProps {
+export interface FigureProps {
   size?: number;
 }
 
-function Figure({ size = 56, children }: FigureProps & { children: ReactNode }): ReactNode {
+/** A decorative square SVG with a 64 by 64 view box. */
+export function Figure({ size = 56, children }: FigureProps & { children: ReactNode }): ReactNode {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 64 64">

@@ -59,6 +59,10 @@ export const art = {
   marble: '#F4EFE2',
   marbleShade: '#D5CCB4',
   stone: '#A08A6A',
+  skin: '#C9956B',
+  water: '#7CCBF0',
+  signalGreen: '#4ADE80',
+  compassNorth: '#A3161C',
 } as const;
 
 export const darkPalette: Palette = {
