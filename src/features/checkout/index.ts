@@ -1,6 +1,6 @@
 export { AmountField } from './amount-field';
 export { OrderCard } from './order-card';
-export { OrderList } from './order-list';
+export { PagedList as OrderList } from '@/features/account';
 export { OrderQueue } from './order-queue';
 export type { QueueAction } from './order-sheet';
 export { describePaymentStatus, type ActivitySource, type OrderSummary } from './order-summary';

@@ -1,10 +1,9 @@
 import type { Order } from '@marhala/core/checkout';
 import { useState, type ReactNode } from 'react';
-import { RoleOnly } from '@/features/account';
+import { PagedList, RoleOnly } from '@/features/account';
 import { usePagedQuery, type QuerySpec } from '@/platform/backend';
 import { ChipGroup, Screen, StateView } from '@/ui';
 import { OrderCard } from './order-card';
-import { OrderList } from './order-list';
 import { OrderSheet, type QueueAction } from './order-sheet';
 import type { OrderSummary } from './order-summary';
 import { useStrings } from './strings';
@@ -49,7 +48,7 @@ function QueueScreen<T extends Order>({
 
   return (
     <Screen title={title} parent="/staff" actions={headerActions} scroll={false}>
-      <OrderList
+      <PagedList
         query={query}
         header={
           <>

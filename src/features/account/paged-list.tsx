@@ -1,12 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { LiveContent } from '@/features/account';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { Paged } from '@/platform/backend';
 import { useCommon } from '@/platform/i18n';
 import { Button, Column, space } from '@/ui';
+import { LiveContent } from './live-content';
 
-interface OrderListProps<Item> {
+const INITIAL_ROW_COUNT = 6;
+
+interface PagedListProps<Item> {
   query: Paged<Item>;
   /** Scrolls with the list, above its loading, offline and empty states. */
   header?: ReactNode;
@@ -14,23 +15,33 @@ interface OrderListProps<Item> {
   renderItem(item: Item): ReactElement;
 }
 
-/** A virtualised, paged list. It belongs in a `Screen` with `scroll={false}`. */
-export function OrderList<Item extends { id: string }>({
+/** A virtualised, paged list with pull-to-refresh. It belongs in a `Screen` with `scroll={false}`. */
+export function PagedList<Item extends { id: string }>({
   query,
   header,
   emptyState,
   renderItem,
-}: OrderListProps<Item>): ReactNode {
+}: PagedListProps<Item>): ReactNode {
   const common = useCommon();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (isRefreshing && query.status !== 'loading') setIsRefreshing(false);
+
+  function refreshQuery(): void {
+    setIsRefreshing(true);
+    query.refresh();
+  }
+
   return (
-    <FlashList
+    <FlatList
       data={query.data}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
-      // Enabled, it would keep a newly inserted first row scrolled out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      refreshing={isRefreshing}
+      onRefresh={refreshQuery}
       onEndReached={query.loadMore}
       ListHeaderComponent={
         <Column gap="lg" style={styles.item}>
