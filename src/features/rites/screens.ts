@@ -1,1 +1,3 @@
-export {};
+export { CounterScreen } from './counter/counter-screen';
+export { RiteScreen } from './rite-screen';
+export { RitesScreen } from './rites-screen';
