@@ -21,7 +21,7 @@ export function createFunctions(services: Services): Record<string, unknown> {
     createSacrificesModule(services),
     createVisasModule(services),
     createInsuranceModule(services),
-    createBookingsModule(services),
+    createBookingsModule(),
   ];
   const featureModules: ServerModule[] = [
     ...orderModules,

@@ -1,0 +1,5 @@
+export * from './booking';
+export * from './calls';
+export * from './date-ranges';
+export * from './guide';
+export * from './search';
