@@ -1,1 +1,4 @@
-export const BookingsWaitingCard = (): null => null;
+export { bookingActivity } from './booking-activity';
+export { BookingChecklistRow } from './booking-checklist-row';
+export { BookingsWaitingCard } from './bookings-waiting-card';
+export { WAITING_BOOKINGS, WAITING_GUIDES } from './queries';

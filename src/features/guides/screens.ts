@@ -1,1 +1,9 @@
-export {};
+export { BookingScreen } from './booking/booking-screen';
+export { AvailabilityScreen } from './console/availability-screen';
+export { GuideConsoleScreen } from './console/console-screen';
+export { BookingHistoryScreen } from './console/history-screen';
+export { GuideProfileScreen } from './console/profile-screen';
+export { GuideListScreen } from './list/guide-list-screen';
+export { GuideScreen } from './profile/guide-screen';
+export { StaffBookingsScreen } from './staff/staff-bookings-screen';
+export { StaffGuidesScreen } from './staff/staff-guides-screen';

@@ -1,0 +1,39 @@
+import type { Booking } from '@marhala/core/guides';
+import type { ReactNode } from 'react';
+import { useFormat } from '@/platform/i18n';
+import { StatusTimeline, type TimelineStep } from '@/ui';
+import { useStrings } from '../strings';
+
+export function BookingTimeline({ booking }: { booking: Booking }): ReactNode {
+  const t = useStrings();
+  const format = useFormat();
+  const { status, cancelReason, closedAt } = booking;
+  const milestones = [
+    { title: t('step.requested'), reachedAt: booking.createdAt },
+    { title: t('step.accepted'), reachedAt: booking.acceptedAt, hint: t('step.awaitingResponse') },
+    { title: t('step.paid'), reachedAt: booking.confirmedAt, hint: t('step.paidHelp') },
+    {
+      title: t('step.completed'),
+      reachedAt: status === 'completed' ? closedAt : null,
+      detail: format.dateRange(booking.startDate, booking.endDate),
+    },
+  ];
+  const currentIndex = milestones.findIndex(({ reachedAt }) => reachedAt === null);
+  const steps = milestones.map(({ title, reachedAt, hint, detail }, index): TimelineStep => {
+    if (reachedAt !== null)
+      return { title, detail: detail ?? format.moment(reachedAt), state: 'done' };
+    return {
+      title,
+      detail: detail ?? hint,
+      state: index === currentIndex ? 'current' : 'upcoming',
+    };
+  });
+  if (closedAt === null || status === 'completed') return <StatusTimeline steps={steps} />;
+
+  const failedStep: TimelineStep = {
+    title: cancelReason ? t(`cancelReason.${cancelReason}`) : t('step.declined'),
+    detail: format.moment(closedAt),
+    state: 'failed',
+  };
+  return <StatusTimeline steps={[...steps.slice(0, currentIndex), failedStep]} />;
+}

@@ -1,0 +1,151 @@
+import {
+  GUIDE_CURRENCY,
+  GUIDE_LANGUAGES,
+  GUIDE_SORT_ORDERS,
+  type DateRange,
+  type GuideFilter,
+  type GuideSortOrder,
+} from '@marhala/core/guides';
+import { useState, type ReactNode } from 'react';
+import { useFormat } from '@/platform/i18n';
+import { Button, Chip, ChoiceSheet, Row, type IconName, type Option } from '@/ui';
+import { useStrings } from '../strings';
+import { DateFilterSheet } from './date-filter-sheet';
+
+const MIN_RATING_OPTIONS = [4.8, 4.5, 4];
+const MAX_RATE_OPTIONS_CENTS = [20_000, 30_000, 40_000, 60_000, 100_000];
+
+interface FilterChipProps<Value> {
+  label: string;
+  /** The label of the option that clears the filter. */
+  anyLabel: string;
+  icon: IconName;
+  options: Option<Value>[];
+  value: Value | null;
+  onChange(value: Value | null): void;
+}
+
+function FilterChip<Value>({
+  label,
+  anyLabel,
+  icon,
+  options,
+  value,
+  onChange,
+}: FilterChipProps<Value>): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = options.find((option) => option.value === value);
+  return (
+    <>
+      <Chip
+        role="button"
+        icon={icon}
+        label={selectedOption?.label ?? label}
+        selected={value !== null}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ChoiceSheet
+          label={label}
+          options={[{ value: null, label: anyLabel }, ...options]}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface FilterBarProps {
+  filter: GuideFilter;
+  tripDates: DateRange | null;
+  onChange(changes: Partial<GuideFilter>): void;
+}
+
+export function FilterBar({ filter, tripDates, onChange }: FilterBarProps): ReactNode {
+  const t = useStrings();
+  const format = useFormat();
+  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
+  const { dates } = filter;
+  return (
+    <Row gap="sm" wrap>
+      <Chip
+        role="button"
+        icon="calendar-range"
+        label={dates ? format.dateRange(dates.start, dates.end) : t('filter.dates')}
+        selected={dates !== null}
+        onPress={() => setIsDateSheetOpen(true)}
+      />
+      <FilterChip
+        label={t('filter.language')}
+        anyLabel={t('filter.anyLanguage')}
+        icon="translate"
+        options={GUIDE_LANGUAGES.map((value) => ({ value, label: t(`language.${value}`) }))}
+        value={filter.language}
+        onChange={(language) => onChange({ language })}
+      />
+      <FilterChip
+        label={t('filter.rating')}
+        anyLabel={t('filter.anyRating')}
+        icon="star-outline"
+        options={MIN_RATING_OPTIONS.map((value) => ({
+          value,
+          label: t('filter.minRating', { rating: format.number(value, 1) }),
+        }))}
+        value={filter.minRating}
+        onChange={(minRating) => onChange({ minRating })}
+      />
+      <FilterChip
+        label={t('filter.price')}
+        anyLabel={t('filter.anyPrice')}
+        icon="cash"
+        options={MAX_RATE_OPTIONS_CENTS.map((value) => ({
+          value,
+          label: t('filter.maxPrice', { amount: format.money(value, GUIDE_CURRENCY) }),
+        }))}
+        value={filter.maxDailyRateCents}
+        onChange={(maxDailyRateCents) => onChange({ maxDailyRateCents })}
+      />
+      {isDateSheetOpen && (
+        <DateFilterSheet
+          dates={dates}
+          tripDates={tripDates}
+          onChange={(newDates) => onChange({ dates: newDates })}
+          onClose={() => setIsDateSheetOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+interface SortButtonProps {
+  sortOrder: GuideSortOrder;
+  onChange(sortOrder: GuideSortOrder): void;
+}
+
+export function SortButton({ sortOrder, onChange }: SortButtonProps): ReactNode {
+  const t = useStrings();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        compact
+        variant="text"
+        icon="sort"
+        label={t(`sort.${sortOrder}`)}
+        spokenLabel={`${t('sort.title')}: ${t(`sort.${sortOrder}`)}`}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ChoiceSheet
+          label={t('sort.title')}
+          options={GUIDE_SORT_ORDERS.map((value) => ({ value, label: t(`sort.${value}`) }))}
+          value={sortOrder}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
