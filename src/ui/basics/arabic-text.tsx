@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { useTheme } from '../theme/theme';
 import { fonts, readingScale, type ReadingSize } from '../theme/tokens';
 import { useArabicFont } from '../theme/use-fonts';
 import { Text, type TextProps } from './text';
 
 interface ArabicTextProps extends Omit<TextProps, 'variant'> {
   size?: ReadingSize;
+  /** Follows the text in the accent colour, as an ayah's medallion does. */
+  suffix?: string;
   children: string;
 }
 
@@ -14,11 +17,13 @@ const SPACE_BEFORE_PAUSE_MARK = / (?=[\u06D6-\u06DC])/g;
 
 export function ArabicText({
   size = 'medium',
+  suffix,
   children,
   style,
   ...rest
 }: ArabicTextProps): ReactNode {
   const ready = useArabicFont();
+  const { color } = useTheme();
   return (
     <Text
       accessibilityLanguage="ar"
@@ -32,6 +37,9 @@ export function ArabicText({
       {...rest}
     >
       {ready ? children.replace(SPACE_BEFORE_PAUSE_MARK, '\u00A0') : ' '}
+      {ready && suffix ? (
+        <NativeText style={{ color: color.accent }}>{`\u00A0${suffix}`}</NativeText>
+      ) : null}
     </Text>
   );
 }
