@@ -12,6 +12,7 @@ function onPhone(platform) {
     displayName: platform,
     testMatch: ['<rootDir>/{src,test/phone}/**/*.test.{ts,tsx}'],
     modulePathIgnorePatterns: inNode.modulePathIgnorePatterns,
+    transform: { ...preset.transform, '\\.txt$': '<rootDir>/test/support/text-asset-transform.js' },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/phone-setup.ts'],

@@ -19,3 +19,8 @@ jest.mock('expo-linking', () => ({
   createURL: (path) => `marhala://${path.replace(/^\//, '')}`,
   addEventListener: () => ({ remove() {} }),
 }));
+jest.mock('@/platform/text-asset', () => ({
+  readTextAsset: jest.fn(async (filePath) =>
+    jest.requireActual('node:fs').readFileSync(filePath, 'utf8'),
+  ),
+}));
