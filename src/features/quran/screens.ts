@@ -1,1 +1,3 @@
-export { NotFound as QuranScreen } from '@/ui';
+export { QuranScreen } from './browse/quran-screen';
+export { loadAllEditions as preloadData } from './editions';
+export { ReaderScreen } from './reader/reader-screen';

@@ -1,0 +1,18 @@
+export { formatAyahMedallion, formatReference } from './format';
+export { searchQuran, type SearchResult } from './search';
+export {
+  AYAT_AL_KURSI,
+  getJuzNumber,
+  getJuzStart,
+  getPageNumber,
+  getSurah,
+  hasBasmalahHeader,
+  isJuzStart,
+  isSajdahAyah,
+  isValidReference,
+  JUZ_COUNT,
+  parseReference,
+  SURAHS,
+  type AyahReference,
+  type Surah,
+} from './structure';

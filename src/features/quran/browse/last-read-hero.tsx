@@ -1,0 +1,48 @@
+import { formatReference, getSurah } from '@marhala/core/quran';
+import type { ReactNode } from 'react';
+import { Column, Hero, Icon, Ring, Row, Text } from '@/ui';
+import { useSurahSummary } from '../labels';
+import { openReader } from '../navigation';
+import { useQuranStore } from '../quran-store';
+import { useStrings } from '../strings';
+
+const RING_SIZE = 88;
+
+export function LastReadHero(): ReactNode {
+  const t = useStrings();
+  const lastRead = useQuranStore((state) => state.lastRead);
+  const reference = lastRead ?? { surah: 1, ayah: 1 };
+  const surah = getSurah(reference.surah);
+  const summary = useSurahSummary(surah);
+  return (
+    <Hero onPress={() => openReader(reference)}>
+      <Row>
+        <Column gap="xs" grow>
+          <Text variant="eyebrow" color="heroGold">
+            {t(lastRead ? 'continueReading' : 'startReading')}
+          </Text>
+          <Text variant="headline" color="onHero">
+            {surah.name}
+          </Text>
+          <Text variant="detail" color="onHeroSoft">
+            {lastRead ? t('ayahOfTotal', { ayah: lastRead.ayah, total: surah.ayahCount }) : summary}
+          </Text>
+        </Column>
+        <Ring
+          progress={lastRead ? lastRead.ayah / surah.ayahCount : 0}
+          size={RING_SIZE}
+          stroke={5}
+          color="onHero"
+          track="heroGlass"
+        >
+          <Icon name="book-open-page-variant" size={lastRead ? 24 : 36} color="heroGold" />
+          {lastRead && (
+            <Text variant="label" color="onHero" maxFontSizeMultiplier={1.2}>
+              {formatReference(lastRead)}
+            </Text>
+          )}
+        </Ring>
+      </Row>
+    </Hero>
+  );
+}

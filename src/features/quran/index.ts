@@ -1,0 +1,2 @@
+export { getReaderPath } from './navigation';
+export { useQuranStore } from './quran-store';

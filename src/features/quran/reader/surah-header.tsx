@@ -1,0 +1,41 @@
+import type { Surah } from '@marhala/core/quran';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ArabicText, Hero, makeStyles, Row, space, Text, type ReadingSize } from '@/ui';
+import { useSurahSummary } from '../labels';
+
+interface SurahHeaderProps {
+  surah: Surah;
+  basmalah: string | undefined;
+  readingSize: ReadingSize;
+}
+
+export function SurahHeader({ surah, basmalah, readingSize }: SurahHeaderProps): ReactNode {
+  const styles = useStyles();
+  const summary = useSurahSummary(surah);
+  return (
+    <View style={styles.container}>
+      <Hero style={styles.hero}>
+        <Row>
+          <Text variant="label" color="onHeroSoft" grow>
+            {summary}
+          </Text>
+          <ArabicText color="heroGold">{surah.arabicName}</ArabicText>
+        </Row>
+        {basmalah ? (
+          <View style={styles.basmalah}>
+            <ArabicText testID="basmalah" size={readingSize} color="onHero" center>
+              {basmalah}
+            </ArabicText>
+          </View>
+        ) : null}
+      </Hero>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ color }) => ({
+  container: { paddingHorizontal: space.md, paddingTop: space.sm },
+  hero: { gap: 0, paddingVertical: space.sm },
+  basmalah: { paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: color.heroGlass },
+}));
