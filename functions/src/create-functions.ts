@@ -19,7 +19,7 @@ export function createFunctions(services: Services): Record<string, unknown> {
   const orderModules = [
     createGivingModule(services),
     createSacrificesModule(services),
-    createVisasModule(services),
+    createVisasModule(),
     createInsuranceModule(services),
     createBookingsModule(),
   ];

@@ -1,0 +1,7 @@
+match /insurancePlans/{planCode} {
+  allow read: if true;
+}
+
+match /insurancePolicies/{policyId} {
+  allow read: if isOwnerOrStaff();
+}
