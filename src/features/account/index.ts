@@ -4,6 +4,7 @@ export { LiveContent, SavedBanner } from './live-content';
 export { PagedList } from './paged-list';
 export { leaveAccount, useSignOut, warnBeforeSignOut } from './sign-out';
 export { promptSignIn, requireSignIn } from './sign-in-sheet';
+export { useOwnDocuments } from './use-own-documents';
 export { useProfileSetting } from './use-profile-setting';
 export { useProfileWatch } from './use-profile-watch';
 export { useServerAction } from './use-server-action';

@@ -1,0 +1,3 @@
+export { policyActivity } from './activity';
+export { InsuranceChecklistRow } from './checklist-row';
+export { WAITING_POLICIES } from './queries';

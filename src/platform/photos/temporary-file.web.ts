@@ -1,0 +1,3 @@
+export function deleteTemporaryFile(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
