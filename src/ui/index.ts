@@ -33,7 +33,7 @@ export { present } from './overlays/layers';
 export { LayerHost } from './overlays/overlay';
 export { copyText, shareFile, shareText } from './overlays/share';
 export { ChoiceList, ChoiceSheet, Sheet } from './overlays/sheet';
-export { toast } from './overlays/toast';
+export { dismissToast, toast } from './overlays/toast';
 export { ActionButton, ActionNotice } from './states/action-button';
 export { Banner, OfflineBanner } from './states/banner';
 export { NotFound } from './states/not-found';

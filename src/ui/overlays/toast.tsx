@@ -23,7 +23,7 @@ const SHOWN_WITH_ACTION_MS = 10_000;
 const LIFT = 92;
 
 const useToast = create<{ shown?: Toast }>(() => ({}));
-const dismiss = (): void => useToast.setState({ shown: undefined });
+export const dismissToast = (): void => useToast.setState({ shown: undefined });
 
 export function toast(message: string, options: Omit<Toast, 'message'> = {}): void {
   useToast.setState({ shown: { message, ...options } });
@@ -38,7 +38,7 @@ export function Toaster(): ReactNode {
 
   useEffect(() => {
     if (!shown) return;
-    const timer = setTimeout(dismiss, shown.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    const timer = setTimeout(dismissToast, shown.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [shown]);
 
@@ -59,12 +59,12 @@ export function Toaster(): ReactNode {
             variant="tonal"
             label={action.label}
             onPress={() => {
-              dismiss();
+              dismissToast();
               action.onPress();
             }}
           />
         )}
-        <IconButton icon="close" color={ink} label={t('action.dismiss')} onPress={dismiss} />
+        <IconButton icon="close" color={ink} label={t('action.dismiss')} onPress={dismissToast} />
       </View>
     </View>
   );

@@ -24,7 +24,10 @@ export function GroupedList({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'disabled'> {
+interface ListRowProps extends Pick<
+  PressableProps,
+  'role' | 'aria-checked' | 'aria-expanded' | 'disabled'
+> {
   title: string;
   detail?: string;
   icon?: IconName;
