@@ -17,8 +17,8 @@ import { createVisasModule } from './visas';
 /** Every Cloud Function, by name. */
 export function createFunctions(services: Services): Record<string, unknown> {
   const orderModules = [
-    createGivingModule(services),
-    createSacrificesModule(services),
+    createGivingModule(),
+    createSacrificesModule(),
     createVisasModule(),
     createInsuranceModule(services),
     createBookingsModule(),

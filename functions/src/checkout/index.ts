@@ -9,7 +9,7 @@ import type { GetPaymentHooks, OrderModule } from './payment-hooks';
 import { settleStaffRefund } from './settlement';
 import { createWebhook } from './webhook';
 
-export { anonymizeOrders, changeOrderStatus, markRefundDue } from './orders';
+export { anonymizeOrders, changeOrderStatus, isOrderCreated, markRefundDue } from './orders';
 export type { OrderContext, OrderModule, PaymentHooks } from './payment-hooks';
 
 export function createCheckoutModule(

@@ -9,10 +9,21 @@ import type {
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { audit } from '../lib/audit';
 import { db, rowOf } from '../lib/database';
-import { refusal } from '../lib/handler';
+import { denial, refusal } from '../lib/handler';
 import type { OrderChanges, OrderContext } from './payment-hooks';
 
 const MAX_CONCURRENT_TRANSACTIONS = 10;
+
+/** Whether a create call is a repeat. Denies an order id that belongs to another profile. */
+export async function isOrderCreated(
+  transaction: Transaction,
+  reference: DocumentReference,
+  profileId: string,
+): Promise<boolean> {
+  const order = rowOf<Order>(await transaction.get(reference));
+  if (order && order.profileId !== profileId) throw denial();
+  return order !== null;
+}
 
 /** Queues the order's charge for a staff refund. Does nothing unless `order` is paid. No reads. */
 export function markRefundDue(
