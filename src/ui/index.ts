@@ -40,6 +40,7 @@ export { NotFound } from './states/not-found';
 export { Skeleton } from './states/skeleton';
 export { StateView } from './states/state-view';
 export { Card, Divider } from './surfaces/card';
+export { EmblemHero } from './surfaces/emblem-hero';
 export { GroupedList, ListRow, SwitchRow } from './surfaces/grouped-list';
 export { GradientPanel, Hero } from './surfaces/hero';
 export { Section } from './surfaces/section';

@@ -11,4 +11,11 @@ export {
 } from './client';
 export { BackendError } from './backend-error';
 export { SERVER_TIME, type QuerySpec, type Write } from './types';
-export { useLiveDoc, useLiveQuery, usePagedQuery, type Live, type Paged } from './use-live';
+export {
+  cacheDocument,
+  useLiveDoc,
+  useLiveQuery,
+  usePagedQuery,
+  type Live,
+  type Paged,
+} from './use-live';

@@ -25,6 +25,8 @@ export interface Live<Data> {
 
 export interface Paged<Row> extends Live<Row[]> {
   hasMore: boolean;
+  /** True from `loadMore` until the larger query first responds. */
+  isLoadingMore: boolean;
   loadMore(): void;
 }
 
@@ -129,6 +131,15 @@ export function useLiveDoc<Row>(path: string | null, options: LiveOptions = {}):
   return useLive(path, options);
 }
 
+/** Stores a row from a query as the cached value of `useLiveDoc(path)`, so that it opens offline. */
+export function cacheDocument(
+  path: string,
+  snapshot: Snapshot<unknown>,
+  { saveFor }: LiveOptions,
+): void {
+  saveSnapshot(JSON.stringify(path), snapshot, saveFor);
+}
+
 export function useLiveQuery<Row>(
   spec: QuerySpec | null,
   options: LiveQueryOptions = {},
@@ -142,7 +153,10 @@ export function usePagedQuery<Row>(
   options: LiveOptions = {},
 ): Paged<Row> {
   const name = JSON.stringify(spec);
-  const [shown, setShown] = useState({ name, pages: 1 });
+  const [shown, setShown] = useState<{ name: string; pages: number; previousRows?: Row[] }>({
+    name,
+    pages: 1,
+  });
   const pages = shown.name === name ? shown.pages : 1;
   const limit = (spec?.limit ?? 0) * pages;
   const live = useLive<Row[]>(spec && { ...spec, limit }, pages === 1 ? options : {}, name);
@@ -150,8 +164,9 @@ export function usePagedQuery<Row>(
   return {
     ...live,
     hasMore,
+    isLoadingMore: pages > 1 && shown.previousRows === live.data,
     loadMore() {
-      if (hasMore) setShown({ name, pages: pages + 1 });
+      if (hasMore) setShown({ name, pages: pages + 1, previousRows: live.data });
     },
   };
 }
