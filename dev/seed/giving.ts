@@ -77,6 +77,7 @@ export function seedSacrifice(
     currency: DEFAULT_CURRENCY,
     eidYear: sample.kind === 'qurban' ? getQurbanYear(sample.createdAt) : null,
     status: 'paid',
+    contactEmail: TEST_ACCOUNTS.pilgrim.email,
     performedAt: null,
     performedNote: null,
     proofSentAt: null,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineCall, documentId, requiredText } from '../calls';
-import { createCentsSchema, currencySchema, type AmountRange } from '../money';
+import { createCentsSchema, currencySchema, type AmountRange, type Currency } from '../money';
 
 export const CAUSE_TYPES = ['sedekah', 'waqaf', 'sabil'] as const;
 export type CauseType = (typeof CAUSE_TYPES)[number];
@@ -13,7 +13,7 @@ export interface Cause {
   description: string;
   goalCents: number;
   raisedCents: number;
-  currency: string;
+  currency: Currency;
   active: boolean;
   createdAt: number;
 }

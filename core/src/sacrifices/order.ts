@@ -1,4 +1,5 @@
 import type { PayableOrder } from '../checkout';
+import type { Currency } from '../money';
 import { canRecordQurban, getQurbanYear } from './eid';
 
 export const SACRIFICE_KINDS = ['aqiqah', 'qurban'] as const;
@@ -9,7 +10,7 @@ export type Animal = (typeof ANIMALS)[number];
 export interface AnimalPrice {
   id: Animal;
   priceCents: number;
-  currency: string;
+  currency: Currency;
   active: boolean;
 }
 
@@ -30,6 +31,8 @@ interface SacrificeQuote {
 /** `sacrificeOrders/{id}`. A refund changes `paymentStatus` and leaves `status` as it was. */
 export interface SacrificeOrder extends PayableOrder, SacrificeSelection, SacrificeQuote {
   status: 'pending' | 'paid' | 'performed' | 'proof_sent';
+  /** The owner's sign-in email, to which staff send the proof. */
+  contactEmail: string | null;
   performedAt: number | null;
   performedNote: string | null;
   proofSentAt: number | null;

@@ -21,15 +21,16 @@ import {
   type PaymentHooks,
 } from '../checkout';
 import { audit } from '../lib/audit';
-import { db, rowOf } from '../lib/database';
+import { auth, db, rowOf } from '../lib/database';
 import { handle, refusal } from '../lib/handler';
 
 async function readPrice(transaction: Transaction, animal: Animal): Promise<AnimalPrice | null> {
   return rowOf<AnimalPrice>(await transaction.get(db.doc(`animalPrices/${animal}`)));
 }
 
-const createOrderHandler = handle(createSacrificeOrder, ({ input, caller, now }) =>
-  db.runTransaction(async (transaction) => {
+const createOrderHandler = handle(createSacrificeOrder, async ({ input, caller, now }) => {
+  const { email } = await auth.getUser(caller.id);
+  await db.runTransaction(async (transaction) => {
     const { id, selection, displayedQuote } = input;
     const reference = db.doc(`sacrificeOrders/${id}`);
     if (await isOrderCreated(transaction, reference, caller.id)) return;
@@ -42,6 +43,7 @@ const createOrderHandler = handle(createSacrificeOrder, ({ input, caller, now })
       ...UNPAID_FIELDS,
       profileId: caller.id,
       status: 'pending',
+      contactEmail: email ?? null,
       performedAt: null,
       performedNote: null,
       proofSentAt: null,
@@ -49,8 +51,8 @@ const createOrderHandler = handle(createSacrificeOrder, ({ input, caller, now })
       createdAt: now,
     };
     transaction.create(reference, order);
-  }),
-);
+  });
+});
 
 const advanceOrderHandler = handle(advanceSacrifice, ({ input, caller, now }) =>
   changeOrderStatus<SacrificeOrder>({
@@ -99,7 +101,7 @@ function deleteUserData(profileId: string): Promise<void> {
       markRefundDue(transaction, 'sacrificeOrders', order, 'accountDeleted');
     }
     // Staff notes can contain names and contact details.
-    return { beneficiaries: [], performedNote: null, proofNote: null };
+    return { beneficiaries: [], contactEmail: null, performedNote: null, proofNote: null };
   });
 }
 

@@ -11,7 +11,9 @@ interface PagedListProps<Item> {
   query: Paged<Item>;
   /** Scrolls with the list, above its loading, offline and empty states. */
   header?: ReactNode;
-  emptyState: ReactNode;
+  /** Rendered above the items once the query has data. */
+  summary?: ReactNode;
+  emptyState?: ReactNode;
   renderItem(item: Item): ReactElement;
 }
 
@@ -19,6 +21,7 @@ interface PagedListProps<Item> {
 export function PagedList<Item extends { id: string }>({
   query,
   header,
+  summary,
   emptyState,
   renderItem,
 }: PagedListProps<Item>): ReactNode {
@@ -47,6 +50,7 @@ export function PagedList<Item extends { id: string }>({
         <Column gap="lg" style={styles.item}>
           {header}
           <LiveContent live={query}>{(items) => items.length === 0 && emptyState}</LiveContent>
+          {query.data && summary}
         </Column>
       }
       ListFooterComponent={

@@ -1,9 +1,16 @@
 export { AmountField } from './amount-field';
+export { CurrencyField } from './currency-field';
 export { OrderCard } from './order-card';
-export { PagedList as OrderList } from '@/features/account';
+export { OrderOwner } from './order-owner';
 export { OrderQueue } from './order-queue';
+export { OrderScreen, openOrder } from './order-screen';
 export type { QueueAction } from './order-sheet';
-export { describePaymentStatus, type ActivitySource, type OrderSummary } from './order-summary';
+export {
+  describePaymentStatus,
+  getCollectionLabel,
+  type ActivitySource,
+  type OrderSummary,
+} from './order-summary';
 export { PayButton } from './pay-button';
 export { PaymentPanel } from './payment-panel';
 export { useOrderId } from './use-order-id';

@@ -39,3 +39,7 @@ export function describePaymentStatus(
 ): OrderSummary['status'] {
   return { label: getStrings(language)(`status.${status}`), tone: STATUS_TONES[status] };
 }
+
+export function getCollectionLabel(collection: OrderCollection, language: Language): string {
+  return getStrings(language)(`collection.${collection}`);
+}

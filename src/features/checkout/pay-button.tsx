@@ -6,7 +6,7 @@ import type { PaymentAction } from './use-payment';
 
 interface PayButtonProps {
   payment: PaymentAction;
-  /** Undefined while the form has no valid amount, which disables the button. */
+  /** Undefined while the form has no valid amount. */
   amountCents: number | undefined;
   currency: string;
   /** Replaces the default label, "Pay" with the amount. */
@@ -40,7 +40,7 @@ export function PayButton({
         action={payment}
         icon={icon}
         label={label ?? defaultLabel}
-        disabled={disabled || !hasAmount || !payment.isAvailable}
+        disabled={disabled || !payment.isAvailable}
         onPress={onPress}
       />
     </>

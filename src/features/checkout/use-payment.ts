@@ -1,3 +1,4 @@
+import type { Profile } from '@marhala/core/account';
 import { startPayment, type OrderReference, type Payment } from '@marhala/core/checkout';
 import { useServerAction } from '@/features/account';
 import { BackendError, callServer, watchDoc } from '@/platform/backend';
@@ -12,7 +13,9 @@ export interface PaymentAction {
   /** Signs in if needed, pays an existing order and waits for the server. Never rejects. */
   payOrder(order: OrderReference): Promise<void>;
   /** Resolves to the order if `createOrder` succeeded, whatever the payment's outcome. */
-  createAndPayOrder(createOrder: () => Promise<OrderReference>): Promise<OrderReference | null>;
+  createAndPayOrder(
+    createOrder: (profile: Profile) => Promise<OrderReference>,
+  ): Promise<OrderReference | null>;
   /** False when the entry point provides no `Payments`. */
   isAvailable: boolean;
   busy: boolean;
@@ -64,8 +67,8 @@ export function usePayment(explainRefusal?: (reason: string) => string | undefin
     },
     async createAndPayOrder(createOrder) {
       let order: OrderReference | null = null;
-      const isCompleted = await run(async () => {
-        order = await createOrder();
+      const isCompleted = await run(async (profile) => {
+        order = await createOrder(profile);
         await collectPayment(order);
       });
       // The caller now navigates to the order's screen, where `error` is not rendered.

@@ -1,1 +1,3 @@
-export const ImpactCard = (): null => null;
+export { donationActivity, duaActivity } from './activity-sources';
+export { ImpactCard } from './impact-card';
+export { WAITING_DUAS, WAITING_REFUNDS } from './queries';

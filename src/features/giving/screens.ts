@@ -1,1 +1,9 @@
-export {};
+export { CauseScreen } from './cause-screen';
+export { DonationScreen } from './donation-screen';
+export { DuaScreen } from './dua-screen';
+export { GiveScreen } from './give-screen';
+export { ImpactScreen } from './impact-screen';
+export { SendDuaScreen } from './send-dua-screen';
+export { StaffCausesScreen } from './staff-causes-screen';
+export { StaffDuasScreen } from './staff-duas-screen';
+export { StaffRefundsScreen } from './staff-refunds-screen';

@@ -3,7 +3,16 @@ export const en = {
   payAmount: 'Pay {{amount}}',
   billTitle: 'Payment',
   total: 'Total',
+  currency: 'Currency',
   interrupted: "Your order is saved, but the payment wasn't completed.",
+  collection: {
+    donations: 'Donation',
+    duaRequests: 'Dua',
+    sacrificeOrders: 'Aqiqah & Qurban',
+    visaApplications: 'Visa',
+    insurancePolicies: 'Insurance',
+    bookings: 'Mutawwif',
+  },
   status: {
     unpaid: 'Not paid',
     pending: 'Payment pending',
@@ -51,5 +60,5 @@ export const en = {
     belowMinimum: 'The minimum amount is {{minimum}}.',
     aboveMaximum: 'The maximum amount is {{maximum}}.',
   },
-  queue: { filter: 'Show', empty: 'Nothing here', saved: 'Change saved.' },
+  queue: { owner: 'Ordered by', filter: 'Show', empty: 'Nothing here', saved: 'Change saved.' },
 };

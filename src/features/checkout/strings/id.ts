@@ -6,7 +6,16 @@ export const id: Translation<typeof en> = {
   payAmount: 'Bayar {{amount}}',
   billTitle: 'Pembayaran',
   total: 'Total',
+  currency: 'Mata uang',
   interrupted: 'Pesanan Anda tersimpan, tetapi pembayarannya belum selesai.',
+  collection: {
+    donations: 'Donasi',
+    duaRequests: 'Doa',
+    sacrificeOrders: 'Akikah & Kurban',
+    visaApplications: 'Visa',
+    insurancePolicies: 'Asuransi',
+    bookings: 'Mutawwif',
+  },
   status: {
     unpaid: 'Belum dibayar',
     pending: 'Menunggu pembayaran',
@@ -55,5 +64,10 @@ export const id: Translation<typeof en> = {
     belowMinimum: 'Nominal minimum adalah {{minimum}}.',
     aboveMaximum: 'Nominal maksimum adalah {{maximum}}.',
   },
-  queue: { filter: 'Tampilkan', empty: 'Belum ada apa-apa', saved: 'Perubahan tersimpan.' },
+  queue: {
+    owner: 'Dipesan oleh',
+    filter: 'Tampilkan',
+    empty: 'Belum ada apa-apa',
+    saved: 'Perubahan tersimpan.',
+  },
 };

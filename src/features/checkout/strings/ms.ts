@@ -6,7 +6,16 @@ export const ms: Translation<typeof en> = {
   payAmount: 'Bayar {{amount}}',
   billTitle: 'Bayaran',
   total: 'Jumlah',
+  currency: 'Mata wang',
   interrupted: 'Pesanan anda disimpan, tetapi bayaran belum selesai.',
+  collection: {
+    donations: 'Sumbangan',
+    duaRequests: 'Doa',
+    sacrificeOrders: 'Akikah & Korban',
+    visaApplications: 'Visa',
+    insurancePolicies: 'Insurans',
+    bookings: 'Mutawwif',
+  },
   status: {
     unpaid: 'Belum dibayar',
     pending: 'Menunggu bayaran',
@@ -55,5 +64,10 @@ export const ms: Translation<typeof en> = {
     belowMinimum: 'Amaun minimum ialah {{minimum}}.',
     aboveMaximum: 'Amaun maksimum ialah {{maximum}}.',
   },
-  queue: { filter: 'Paparkan', empty: 'Tiada apa-apa di sini', saved: 'Perubahan disimpan.' },
+  queue: {
+    owner: 'Dipesan oleh',
+    filter: 'Paparkan',
+    empty: 'Tiada apa-apa di sini',
+    saved: 'Perubahan disimpan.',
+  },
 };

@@ -1,0 +1,2 @@
+export { sacrificeActivity } from './activity-source';
+export { WAITING_SACRIFICES } from './queries';
