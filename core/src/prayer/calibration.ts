@@ -1,5 +1,6 @@
 import { DAY_MS, utcMidnight, type IsoDate } from '../time';
 import fitted from './fitted-offsets.json';
+import { getJakimZoneOnDate, REZONING_DATE } from './jakim-rezoning';
 import type { Method } from './methods';
 import { findHolyCity, type Coordinates, type HolyCity, type Place } from './place';
 import type { TimeName } from './settings';
@@ -12,45 +13,55 @@ export interface Calibration {
   /** The reference point for which the authority calculates. */
   point: Coordinates;
   offsets: Offsets;
-  elevationMeters?: number;
+  /** The sun's depression at sunrise and sunset in degrees, where it is not the standard 0.833. */
+  horizonAngle?: number;
 }
 
 const TROPICAL_YEAR_MS = 365.2422 * DAY_MS;
 
-const UMM_AL_QURA_POINTS: Record<HolyCity, Coordinates> = {
+export const UMM_AL_QURA_POINTS: Record<HolyCity, Coordinates> = {
   mecca: { latitude: 21.42, longitude: 39.83 },
   medina: { latitude: 24.54, longitude: 39.63 },
 };
-const MUIS_POINT: Coordinates = { latitude: 1.3521, longitude: 103.8198 };
-const JAKIM_CALIBRATIONS: Record<string, Calibration> = fitted.jakim;
+export const MUIS_POINT: Coordinates = { latitude: 1.3521, longitude: 103.8198 };
+const JAKIM_2026_CALIBRATIONS: Record<string, Calibration> = fitted.jakim2026;
+/** Only the zones that changed on `REZONING_DATE`. */
+const JAKIM_2027_CALIBRATIONS: Record<string, Calibration> = fitted.jakim2027;
 
 /** JAKIM and MUIS start Dhuhr once the sun's disc has cleared the meridian. */
 const DHUHR_MARGIN: Offsets = { dhuhr: [65] };
 
-/** Kemenag's ihtiyat (2 minutes; Dhuhr 3; Maghrib and sunrise 2.7), plus a 9-second margin. */
+/** Kemenag's ihtiyat of 2 minutes (3 for Dhuhr), plus a 9-second margin. */
 const KEMENAG_OFFSETS: Offsets = {
   fajr: [129],
-  sunrise: [-171],
+  sunrise: [-129],
   dhuhr: [189],
   asr: [129],
-  maghrib: [171],
+  maghrib: [129],
   isha: [129],
 };
 
-export function getCalibration(place: Place, method: Method): Calibration {
+function findJakimCalibration(place: Place, date: IsoDate): Calibration | undefined {
+  if (!place.jakimZone) return undefined;
+  const zone = getJakimZoneOnDate(place.jakimZone, date);
+  const revised = date >= REZONING_DATE ? JAKIM_2027_CALIBRATIONS[zone] : undefined;
+  return revised ?? JAKIM_2026_CALIBRATIONS[zone];
+}
+
+export function getCalibration(place: Place, method: Method, date: IsoDate): Calibration {
   switch (method) {
     case 'ummAlQura': {
       const holyCity = findHolyCity(place);
       return { point: holyCity ? UMM_AL_QURA_POINTS[holyCity] : place, offsets: fitted.ummAlQura };
     }
     case 'jakim':
-      return JAKIM_CALIBRATIONS[place.jakimZone ?? ''] ?? { point: place, offsets: DHUHR_MARGIN };
+      return findJakimCalibration(place, date) ?? { point: place, offsets: DHUHR_MARGIN };
     case 'muis':
       return place.country === 'SG'
         ? { point: MUIS_POINT, offsets: fitted.muis }
         : { point: place, offsets: DHUHR_MARGIN };
     case 'kemenag':
-      return { point: place, offsets: KEMENAG_OFFSETS, elevationMeters: place.elevationMeters };
+      return { point: place, offsets: KEMENAG_OFFSETS, horizonAngle: place.isHighland ? 2 : 1 };
     default:
       return { point: place, offsets: {} };
   }

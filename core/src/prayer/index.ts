@@ -1,3 +1,4 @@
+export { getJakimZoneOnDate } from './jakim-rezoning';
 export { resolveMethod, type Method } from './methods';
 export * from './place';
 export { prayerDay, type PrayerDay } from './prayer-day';

@@ -13,10 +13,10 @@ export interface Place extends Coordinates {
   timeZone: string;
   /** State or province, which distinguishes towns of the same name. */
   region?: string;
-  /** JAKIM zone code such as `WLY01`. Set only in Malaysia. */
+  /** JAKIM zone code such as `WLY01`, in the zoning of 2027. Set only in Malaysia. */
   jakimZone?: string;
-  /** Set only for Indonesian highland towns, where Kemenag corrects for the horizon dip. */
-  elevationMeters?: number;
+  /** True in the Indonesian regencies for which Kemenag lowers the horizon. */
+  isHighland?: boolean;
 }
 
 export const MAKKAH: Place = {

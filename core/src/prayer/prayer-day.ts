@@ -41,7 +41,7 @@ const POLAR_FALLBACK_LATITUDE = 64;
 const MAX_INTERVAL_FROM_DHUHR_MS = 12 * HOUR_MS - MINUTE_MS;
 
 /** Rounds to the safe side: the start of a prayer up, and sunrise, which ends Fajr, down. */
-export function roundToMinute(name: TimeName, instant: number): number {
+function roundToMinute(name: TimeName, instant: number): number {
   const round = name === 'sunrise' ? Math.floor : Math.ceil;
   return round(instant / MINUTE_MS) * MINUTE_MS;
 }
@@ -70,7 +70,7 @@ function isOrdered({ fajr, sunrise, dhuhr, asr, maghrib, isha }: DayTimes): bool
 }
 
 function calculateTimetableRow(query: SolarQuery): SolarTimes {
-  const calibration = getCalibration(query.place, query.method);
+  const calibration = getCalibration(query.place, query.method, query.date);
   const times = calculateRoundedTimes(query, calibration);
   if (isOrdered(times)) return times;
   const point = {

@@ -27,10 +27,6 @@ export interface SolarTimes extends DayTimes {
 }
 
 const RAMADAN_ISHA_INTERVAL_MINUTES = 120;
-/** Refraction plus the sun's radius, in degrees below the horizon. */
-const SUNSET_ANGLE = 50 / 60;
-/** Geometric horizon dip, in degrees per square root of a metre of elevation. */
-const DIP_COEFFICIENT = 1.93 / 60;
 
 export function hasRamadanIsha(method: Method, date: IsoDate): boolean {
   return method === 'ummAlQura' && isRamadan(date);
@@ -67,15 +63,13 @@ function runAdhan(point: Coordinates, date: IsoDate, parameters: CalculationPara
  */
 export function calculateSolarTimes(
   { place, date, method, asrSchool }: SolarQuery,
-  { point, elevationMeters }: Omit<Calibration, 'offsets'>,
+  { point, horizonAngle }: Omit<Calibration, 'offsets'>,
 ): SolarTimes {
   const parameters = createParameters(method, place.jakimZone);
   parameters.rounding = Rounding.None;
   parameters.madhab = asrSchool === 'hanafi' ? Madhab.Hanafi : Madhab.Shafi;
   if (hasRamadanIsha(method, date)) parameters.ishaInterval = RAMADAN_ISHA_INTERVAL_MINUTES;
-  if (elevationMeters) {
-    parameters.maghribAngle = SUNSET_ANGLE + DIP_COEFFICIENT * Math.sqrt(elevationMeters);
-  }
+  if (horizonAngle) parameters.maghribAngle = horizonAngle;
 
   // Near the date line, a zone's civil date is a day away from the solar date that adhan expects.
   let times = runAdhan(point, date, parameters);

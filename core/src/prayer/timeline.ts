@@ -19,8 +19,6 @@ export interface PrayerStatus {
   next: PrayerEvent;
   /** The calendar day at the place. */
   today: IsoDate;
-  /** The first instant at which any of the fields above changes, other than `today`. */
-  expiresAt: number;
 }
 
 function listDayEvents(
@@ -63,11 +61,9 @@ export function getPrayerStatus(
   const next = events[nextIndex];
   if (!previous || !next) throw new RangeError(`No prayer found around now=${now}`);
 
-  const endsAt =
-    previous.prayer === 'fajr' ? prayerDay(place, previous.date, settings).sunrise : next.startsAt;
-  return now < endsAt
-    ? { previous, current: previous, next, today, expiresAt: endsAt }
-    : { previous, current: null, next, today, expiresAt: next.startsAt };
+  const hasEnded =
+    previous.prayer === 'fajr' && now >= prayerDay(place, previous.date, settings).sunrise;
+  return { previous, current: hasEnded ? null : previous, next, today };
 }
 
 /** Returns the start of the last third of the night from Maghrib on `date` to the next Fajr. */

@@ -1,0 +1,4 @@
+export { getCountryName } from './cities';
+export { JAKIM_ZONES } from './jakim-zones';
+export { placeAt } from './place-at';
+export { searchCities } from './search-cities';
