@@ -2,27 +2,35 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../basics/icon';
 import { Text } from '../basics/text';
-import type { Tone } from '../theme/palettes';
+import type { Color, Palette, Tone } from '../theme/palettes';
 import { useTheme } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
 
 interface BadgeProps {
   label: string;
-  /** `glass` is for use on a gradient. */
-  tone?: Tone | 'glass';
+  /** `glass` is for use on a gradient, and `solid` on a row that is already tinted. */
+  tone?: Tone | 'glass' | 'solid';
   icon?: IconName;
+}
+
+function getBadgeColors(
+  tone: Required<BadgeProps>['tone'],
+  theme: Palette,
+): { textColor: Color; backgroundColor: string } {
+  if (tone === 'glass') return { textColor: 'onHero', backgroundColor: theme.color.heroShade };
+  if (tone === 'solid') return { textColor: 'onAccent', backgroundColor: theme.color.accent };
+  return { textColor: tone, backgroundColor: theme.tint[tone] };
 }
 
 export function Badge({ label, tone = 'accent', icon }: BadgeProps): ReactNode {
   const theme = useTheme();
-  const ink = tone === 'glass' ? 'onHero' : tone;
-  const backgroundColor = tone === 'glass' ? theme.color.heroShade : theme.tint[tone];
+  const { textColor, backgroundColor } = getBadgeColors(tone, theme);
   return (
     // The outer row keeps the pill as narrow as its words inside a column.
     <View style={styles.hug}>
       <View style={[styles.hug, styles.pill, { backgroundColor }]}>
-        {icon && <Icon name={icon} size={14} color={ink} />}
-        <Text variant="badge" color={ink} style={styles.words}>
+        {icon && <Icon name={icon} size={14} color={textColor} />}
+        <Text variant="badge" color={textColor} style={styles.words}>
           {label}
         </Text>
       </View>
