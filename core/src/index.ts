@@ -1,1 +1,3 @@
 export { parseAmount } from './money';
+export { placeAt, searchCities } from './places';
+export { prayerDay } from './prayer';

@@ -1,3 +1,4 @@
+export * from './alerts';
 export { getJakimZoneOnDate } from './jakim-rezoning';
 export { resolveMethod, type Method } from './methods';
 export * from './place';

@@ -9,6 +9,8 @@ export interface PrayerEvent {
   date: IsoDate;
   /** Epoch milliseconds. */
   startsAt: number;
+  /** True when a high-latitude rule applies on `date`. */
+  isEstimated: boolean;
 }
 
 export interface PrayerStatus {
@@ -27,7 +29,12 @@ function listDayEvents(
   settings?: Partial<PrayerSettings>,
 ): PrayerEvent[] {
   const day = prayerDay(place, date, settings);
-  return PRAYERS.map((prayer) => ({ prayer, date, startsAt: day[prayer] }));
+  return PRAYERS.map((prayer) => ({
+    prayer,
+    date,
+    startsAt: day[prayer],
+    isEstimated: day.isEstimated,
+  }));
 }
 
 /** Lists the first `count` prayers that start after `now`, in chronological order. */

@@ -1,3 +1,7 @@
-export const NextPrayerHero = (): null => null;
-export function usePrayerBackgroundTasks(): void {}
-export const useTodayLine = (): string => '';
+export { NextPrayerHero } from './hero/next-prayer-hero';
+export { getPrayerName, useMethodSummary, useTodayLine } from './labels';
+export { pickPlace } from './place/place-picker';
+export { PlaceRequired } from './place/place-required';
+export { getPlace, usePlace } from './place/place-store';
+export { getPrayerSettings, usePrayerSettings } from './settings/settings-store';
+export { usePrayerBackgroundTasks } from './use-background-tasks';

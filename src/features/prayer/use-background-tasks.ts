@@ -1,0 +1,19 @@
+import { METHOD_SETTINGS } from '@marhala/core/prayer';
+import { useProfileSetting } from '@/features/account';
+import { useAlertScheduling } from './alerts/schedule-alerts';
+import { useLocationTracking } from './place/use-location-tracking';
+import { updatePrayerSettings, usePrayerSettings } from './settings/settings-store';
+import { useSelectedDateReset } from './times/view-store';
+
+/** Ignores a method that only a newer version of the app knows. */
+function applyProfileMethod(profileMethod: string): void {
+  const method = METHOD_SETTINGS.find((known) => known === profileMethod);
+  if (method) updatePrayerSettings({ method });
+}
+
+export function usePrayerBackgroundTasks(): void {
+  useLocationTracking();
+  useAlertScheduling();
+  useSelectedDateReset();
+  useProfileSetting('prayerMethod', usePrayerSettings().method, applyProfileMethod);
+}

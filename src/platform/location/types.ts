@@ -1,0 +1,14 @@
+import type { Coordinates } from '@marhala/core/prayer';
+
+export interface DeviceLocation {
+  /** Never prompts the user. */
+  hasPermission(): Promise<boolean>;
+  /** Prompts if the system still allows it. Resolves to false when access is denied. */
+  requestPermission(): Promise<boolean>;
+  /** Rejects when location services are off. Without a signal it can stay pending indefinitely. */
+  getCoordinates(): Promise<Coordinates>;
+  /** Resolves to a function that removes the listener. */
+  watchCoordinates(listener: (coordinates: Coordinates) => void): Promise<() => void>;
+  /** Null on a platform that has no settings page for the app. */
+  openSettings: (() => Promise<void>) | null;
+}
