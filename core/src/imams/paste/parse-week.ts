@@ -11,7 +11,7 @@ import {
   type ScheduleEntry,
 } from '../schedule';
 import { parseCells, type Cell, type PasteIssue } from './cells';
-import { validateName } from './names';
+import { getNameKey, validateName } from './names';
 import { listNameCells, type NameCell, type ReportIssue } from './records';
 import { findTable, type Table } from './table';
 import { parseMosque } from './vocabulary';
@@ -23,7 +23,7 @@ const DELIMITERS = ['\t', ';', ',', '|'];
 interface PasteOptions {
   mosque: Mosque;
   weekStart: IsoDate;
-  /** A pasted name that differs from one of these only in letter case takes its spelling. */
+  /** A pasted name with the same `getNameKey` as one of these takes its spelling. */
   history?: readonly Assignment[];
 }
 
@@ -32,7 +32,7 @@ export type PasteResult =
   | { ok: false; reason: 'tooLarge' | 'noHeader' | 'noNames' }
   | { ok: false; reason: 'invalidCells'; issues: PasteIssue[] };
 
-/** Combines the cells of one slot. `spellings` maps lowercase names to their stored form. */
+/** Combines the cells of one slot. `spellings` maps name keys to their stored spelling. */
 function buildAssignment(
   nameCells: NameCell[],
   spellings: Map<string, string>,
@@ -40,9 +40,9 @@ function buildAssignment(
 ): Assignment {
   const assignment = { ...EMPTY_ASSIGNMENT };
   for (const { cell, field } of nameCells) {
-    const lowercaseName = cell.text.toLowerCase();
-    assignment[field] ||= spellings.get(lowercaseName) ?? cell.text;
-    const isConflict = assignment[field].toLowerCase() !== lowercaseName;
+    const nameKey = getNameKey(cell.text);
+    assignment[field] ||= spellings.get(nameKey) ?? cell.text;
+    const isConflict = getNameKey(assignment[field]) !== nameKey;
     const code = validateName(cell.text) ?? (isConflict ? 'conflictingName' : undefined);
     if (code) reportIssue(cell, code);
   }
@@ -70,7 +70,7 @@ function parseTable(table: Table, { mosque, weekStart, history = [] }: PasteOpti
   if (otherMosqueTitle) reportIssue(otherMosqueTitle, 'otherMosque');
 
   const knownNames = history.flatMap((assignment) => NAME_FIELDS.map((field) => assignment[field]));
-  const spellings = new Map(knownNames.map((name) => [name.toLowerCase(), name]));
+  const spellings = new Map(knownNames.map((name) => [getNameKey(name), name]));
   const nameCells = listNameCells(table, mosque, weekStart, reportIssue);
   const entries = listWeekDates(weekStart)
     .flatMap(listSlots)

@@ -1,5 +1,5 @@
 import type { Cell, PasteIssue } from './cells';
-import { parseHeading, type Heading } from './vocabulary';
+import { parseHeading, parsePrayer, type Heading } from './vocabulary';
 
 export interface LabelledCell extends Cell {
   heading: Heading;
@@ -16,17 +16,8 @@ export interface Table {
   issues: PasteIssue[];
 }
 
-function isPrayerHeading(heading: Heading | undefined): boolean {
-  return heading?.kind === 'name' && heading.prayer !== undefined;
-}
-
 function isRowNumber(cell: Cell): boolean {
   return /^\d{1,2}\.?$/.test(cell.text);
-}
-
-/** The first cell of a row other than its row number. */
-function findRowLabel(cells: Cell[]): Cell | undefined {
-  return cells.find((cell) => !isRowNumber(cell));
 }
 
 function isListHeader(headings: (Heading | undefined)[]): boolean {
@@ -83,11 +74,14 @@ function readRowRecords(
 }
 
 /** Reads a table with one record per column: days across `header`, prayers down the side. */
-function readColumnRecords(header: Cell[], body: Cell[][]): Omit<Table, 'titleCells'> {
+function readColumnRecords(
+  header: Cell[],
+  body: Cell[][],
+  labelColumn: number,
+): Omit<Table, 'titleCells'> {
   const issues: PasteIssue[] = [];
-  const labelColumn = findRowLabel(body[0]!)!.column;
   const records = new Map<number, LabelledCell[]>();
-  for (const cell of header.filter(({ column }) => column > labelColumn)) {
+  for (const cell of header.filter(({ column }) => column !== labelColumn)) {
     const kind = parseHeading(cell.text)?.kind === 'ignored' ? 'ignored' : 'day';
     records.set(cell.column, [{ ...cell, heading: { kind } }]);
   }
@@ -99,10 +93,11 @@ function readColumnRecords(header: Cell[], body: Cell[][]): Omit<Table, 'titleCe
       issues.push({ ...label, code: 'unknownPrayer' });
       continue;
     }
-    for (const cell of cells.filter(({ column }) => column > labelColumn)) {
+    for (const cell of cells.filter(({ column }) => column !== labelColumn)) {
       const record = records.get(cell.column);
       if (record && heading) record.push({ ...cell, heading });
-      else issues.push({ ...cell, code: heading ? 'missingDay' : 'missingPrayer' });
+      else if (!isRowNumber(cell))
+        issues.push({ ...cell, code: heading ? 'missingDay' : 'missingPrayer' });
     }
   }
   const dayRecords = [...records.values()].filter(([cell]) => cell?.heading.kind === 'day');
@@ -127,8 +122,7 @@ function splitAtHeader(
   };
 }
 
-/** Locates the header in `rows` and labels each cell below it. Undefined if there is no header. */
-export function findTable(rows: Cell[][]): Table | undefined {
+function findRowTable(rows: Cell[][]): Table | undefined {
   for (const [index, cells] of rows.entries()) {
     const headings = cells.map(({ text }) => parseHeading(text));
     if (isListHeader(headings) || isGridHeader(headings)) {
@@ -136,14 +130,28 @@ export function findTable(rows: Cell[][]): Table | undefined {
       return { titleCells, ...readRowRecords(header, body, isListHeader(headings)) };
     }
   }
+  return undefined;
+}
 
-  const firstPrayerIndex = rows.findIndex(
-    (cells, index) =>
-      index > 0 &&
-      cells.length > 1 &&
-      isPrayerHeading(parseHeading(findRowLabel(cells)?.text ?? '')),
-  );
-  if (firstPrayerIndex === -1) return undefined;
-  const { titleCells, header, body } = splitAtHeader(rows, firstPrayerIndex - 1);
-  return body.length > 0 ? { titleCells, ...readColumnRecords(header, body) } : undefined;
+function isDailyPrayerLabel({ text }: Cell): boolean {
+  const prayer = parsePrayer(text);
+  return prayer !== undefined && prayer !== 'jumuah';
+}
+
+/** The header is the row above the first prayer label. */
+function findColumnTable(rows: Cell[][]): Table | undefined {
+  const labelColumn = rows.flat().find(isDailyPrayerLabel)?.column;
+  if (labelColumn === undefined) return undefined;
+  const headerIndex =
+    rows.findIndex((cells) =>
+      cells.some(({ column, text }) => column === labelColumn && parsePrayer(text)),
+    ) - 1;
+  if (!rows[headerIndex]?.some(({ column }) => column !== labelColumn)) return undefined;
+  const { titleCells, header, body } = splitAtHeader(rows, headerIndex);
+  return { titleCells, ...readColumnRecords(header, body, labelColumn) };
+}
+
+/** Locates the header in `rows` and labels each cell below it. Undefined if there is no header. */
+export function findTable(rows: Cell[][]): Table | undefined {
+  return findRowTable(rows) ?? findColumnTable(rows);
 }
