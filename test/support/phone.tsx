@@ -18,7 +18,7 @@ const quietServices = {
   identity: { signIn: async () => false, signOut: async () => {} },
   payments: null,
   push: {
-    requestPermission: async () => false,
+    requestPermission: async () => 'denied',
     getToken: async () => null,
     onMessage: () => () => {},
   },

@@ -1,1 +1,2 @@
-export function usePushDelivery(): void {}
+export { PushOptIn, PushSwitchRow } from './push-switch-row';
+export { usePushDelivery } from './use-push-delivery';
