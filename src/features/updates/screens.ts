@@ -1,1 +1,2 @@
-export {};
+export { UpdateScreen } from './update-screen';
+export { UpdatesScreen } from './updates-screen';

@@ -1,0 +1,6 @@
+import type { HaramainUpdate } from '@marhala/core/updates';
+import { router } from 'expo-router';
+
+export function openUpdate({ id }: HaramainUpdate): void {
+  router.navigate(`/updates/${id}`);
+}
