@@ -1,5 +1,6 @@
 import type { Profile, Role } from '@marhala/core/account';
 import type { Transaction } from 'firebase-admin/firestore';
+import { cancelGuideBookings, unlistGuide } from '../bookings';
 import { audit, type Actor } from '../lib/audit';
 import { auth, db, rowOf } from '../lib/database';
 import { refusal } from '../lib/handler';
@@ -37,6 +38,7 @@ export async function changeRole(
     if (!profile) throw refusal('profileNotFound');
     if (profile.role === role) return;
     await assertNotLastStaff(transaction, profile);
+    if (profile.role === 'mutawwif') await unlistGuide(transaction, profileId);
     transaction.update(reference, { role });
     audit(transaction, actor, {
       collection: 'profiles',
@@ -47,4 +49,6 @@ export async function changeRole(
       at: now,
     });
   });
+  // Independent of the previous role, so that a retry completes an interrupted revocation.
+  if (role !== 'mutawwif') await cancelGuideBookings(profileId, now);
 }

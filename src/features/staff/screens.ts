@@ -1,0 +1,3 @@
+export { AuditScreen } from './audit/audit-screen';
+export { PeopleScreen } from './people/people-screen';
+export { StaffUpdatesScreen } from './updates/staff-updates-screen';
