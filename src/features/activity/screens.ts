@@ -1,1 +1,1 @@
-export {};
+export { ActivityScreen } from './activity-screen';
