@@ -99,7 +99,6 @@ export type ReasonCode =
   | 'ihramAtMiqat'
   | 'ihramOnTrain'
   | 'noIhramYet'
-  | 'afterMidnight'
   | 'betweenPrayers'
   | 'extraRiteTime'
   | 'ihramEnds'

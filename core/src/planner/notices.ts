@@ -1,0 +1,27 @@
+/** A rule that a higher one displaced on that day. */
+export type CollisionNotice =
+  | 'farewellTawafMissed'
+  | 'jumuahMissed'
+  | 'jumuahLate'
+  | 'eidPrayerMissed'
+  | 'tarawihMissed'
+  | 'suhurOnTheWay'
+  | 'iftarOnTheWay';
+
+export type DayNotice =
+  | CollisionNotice
+  | 'umrahAfterMidnight'
+  | 'ihramContinues'
+  | 'morningClear'
+  | 'lightDay'
+  | 'leaveTonight'
+  | 'earlyStartTomorrow'
+  | 'shortSleep'
+  | 'fewerOnArrival'
+  | 'fewerOnTransfer'
+  | 'fewerOnDeparture';
+
+export interface Collision {
+  day: number;
+  notice: CollisionNotice;
+}
