@@ -31,8 +31,9 @@ export interface DayFrame extends CityDay {
   type: DayType;
   /** How many visits the planner may add. */
   quota: number;
-  /** True on the day after Umrah. */
+  /** True on the day of Umrah, and the day after. */
   isLight: boolean;
+  /** True when a rite falls on this day, or a postponed Umrah is still to come. */
   hasRite: boolean;
   /** Visits and their travel lie inside this interval. */
   window: Interval;
@@ -58,7 +59,7 @@ export function listOccupiedIntervals(item: ItineraryItem, limitedWalking: boole
 }
 
 /** Visits follow Umrah or the first greeting, and precede the farewell and the check-out. */
-function getVisitingWindow({ keyTimes, blocks }: FixedPlan, city: City): Interval {
+export function getVisitingWindow({ keyTimes, blocks }: FixedPlan, city: City): Interval {
   const checkedIn = getCheckedInWindow(keyTimes[city] ?? keyTimes.mecca, blocks);
   const [openingId, closingId] =
     city === 'mecca' ? ['tahallul', 'farewell-tawaf'] : ['first-greeting', 'farewell-greeting'];
@@ -83,6 +84,7 @@ export function shapeDays(
   const { trip } = calendar;
   const visitingWindow = getVisitingWindow(fixedPlan, stay.city);
   const rites = fixedPlan.blocks.filter(({ kind }) => kind === 'rite');
+  const umrahDay = keptItems.find(({ riteId }) => riteId === 'tahallul')?.day ?? stay.firstDay;
   const busy = [
     ...fixedPlan.blocks,
     ...keptItems.flatMap((item) => listOccupiedIntervals(item, trip.limitedWalking)),
@@ -90,7 +92,8 @@ export function shapeDays(
 
   return listDayNumbers(stay.firstDay, stay.lastDay).map((day) => {
     const cityDay = calendar.getDay(stay.city, day);
-    const isLight = stay.city === 'mecca' && day === stay.firstDay + 1;
+    const isInMecca = stay.city === 'mecca';
+    const isLight = isInMecca && (day === umrahDay || day === umrahDay + 1);
     const isMorningClear = fixedPlan.clearMorningDays.includes(day);
     const keptPlaceIds = keptItems.flatMap((item) => (item.day === day && item.placeId) || []);
     const dayAndNight = getClockInterval(cityDay, '00:00', '27:00');
@@ -99,7 +102,8 @@ export function shapeDays(
       type: getDayType(trip, fixedPlan, day),
       quota: Math.max(0, VISITS_PER_DAY[trip.pace] - keptPlaceIds.length),
       isLight,
-      hasRite: rites.some((rite) => hasOverlap(rite, dayAndNight)),
+      hasRite:
+        (isInMecca && day <= umrahDay) || rites.some((rite) => hasOverlap(rite, dayAndNight)),
       window: intersectIntervals(visitingWindow, {
         start: getEarliestVisitStart(cityDay, isMorningClear, isLight),
         end: getClockMinute(cityDay, '26:00'),

@@ -52,7 +52,7 @@ export function listOccurrences(trip: TripDetails, items: readonly ItineraryItem
 }
 
 /**
- * `current` is in progress at `now`, and `next` is the first occurrence in plan order that is
+ * `current` is in progress at `now`, and `next` is the first occurrence that is
  * still to come. An untimed item is still to come until its date ends or a later item starts.
  * Items marked done are skipped.
  */
@@ -75,8 +75,13 @@ export function findCurrentAndNext(
   const current = occurrences.find(
     (occurrence) => !occurrence.item.done && hasStarted(occurrence) && !hasEnded(occurrence),
   );
-  const next = occurrences.find(
+  const upcoming = occurrences.filter(
     (occurrence, index) => !occurrence.item.done && isUpcoming(occurrence, index),
   );
+  // Plan order is not time order when one day's rites run past the next day's suhur.
+  const [earliest] = [...upcoming].sort(
+    (a, b) => (a.start ?? Number.MAX_VALUE) - (b.start ?? Number.MAX_VALUE),
+  );
+  const next = upcoming[0]?.start === null ? upcoming[0] : earliest;
   return { current: current ?? null, next: next ?? null };
 }

@@ -38,11 +38,6 @@ const REASONS: Record<ReasonCode, LocalizedText> = {
     ms: 'Dengan ini umrah anda selesai dan larangan ihram tamat.',
     id: 'Dengan ini umrah Anda selesai dan larangan ihram berakhir.',
   },
-  postponed: {
-    en: 'Postponed. You stay in ihram until the hair cut.',
-    ms: 'Ditangguhkan. Anda kekal dalam ihram sehingga tahalul.',
-    id: 'Ditunda. Anda tetap berihram sampai tahalul.',
-  },
   lastInMecca: {
     en: 'The last thing you do in Makkah: leave straight afterwards.',
     ms: 'Amalan terakhir di Makkah: terus bertolak selepas selesai.',
@@ -93,10 +88,10 @@ const REASONS: Record<ReasonCode, LocalizedText> = {
     ms: 'Sabtu ialah hari sunah menziarahi Quba.',
     id: 'Sabtu adalah hari sunah berziarah ke Quba.',
   },
-  lightAfterUmrah: {
-    en: 'Easy and close by, for the day after Umrah.',
-    ms: 'Ringan dan dekat, sesuai untuk hari selepas umrah.',
-    id: 'Ringan dan dekat, cocok untuk sehari setelah umrah.',
+  minaOnTheWay: {
+    en: 'You see Muzdalifah and Mina on the way.',
+    ms: 'Muzdalifah dan Mina dapat dilihat dalam perjalanan.',
+    id: 'Muzdalifah dan Mina terlihat dalam perjalanan.',
   },
   beforeHeat: {
     en: 'Early, to finish before the heat.',

@@ -30,10 +30,14 @@ export function getDayDate(trip: TripDates, day: number): IsoDate {
   return addDays(trip.arrival, day - 1);
 }
 
+export function isTripDay(trip: TripDates, day: number): boolean {
+  return Number.isInteger(day) && day >= 1 && day <= countDays(trip);
+}
+
 /** The 1-based day of `date`, or null when `date` is outside the trip. */
 export function findDayOfDate(trip: TripDates, date: IsoDate): number | null {
   const day = daysBetween(trip.arrival, date) + 1;
-  return day >= 1 && day <= countDays(trip) ? day : null;
+  return isTripDay(trip, day) ? day : null;
 }
 
 /** Applies the defaults for missing flight details, and derives the stays. */

@@ -19,7 +19,7 @@ export const MEDINA_PLACES: PlaceFacts[] = [
     id: 'rawdah',
     minutes: 90,
     effort: 2,
-    periods: ['morning', 'afterAsr', 'afterIsha', 'midday', 'lateNight'],
+    periods: ['midMorning', 'morning', 'afterAsr', 'afterIsha', 'midday', 'lateNight'],
     hours: 'rawdah',
     repeatable: false,
   },

@@ -35,7 +35,6 @@ export const PROGRAMMES: Record<City, CityProgramme> = {
       { stops: ['clock-tower-museum'] },
       { stops: ['jeddah-corniche', 'jeddah-balad'], minNights: 12 },
       { stops: ['kakiyah-market'] },
-      { stops: ['muzdalifah-mina', 'thawr-view'] },
     ],
     worship: [
       'haram-quran',

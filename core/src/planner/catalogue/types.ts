@@ -9,7 +9,8 @@ export const TIRING_EFFORT = 3;
 /** `worship` is inside one of the two holy mosques. */
 export type PlaceCategory = 'worship' | 'mosque' | 'site' | 'museum' | 'market' | 'climb' | 'umrah';
 
-export type DayTripCluster = 'taif' | 'jeddah' | 'badr';
+export const DAY_TRIP_CLUSTERS = ['taif', 'jeddah', 'badr'] as const;
+export type DayTripCluster = (typeof DAY_TRIP_CLUSTERS)[number];
 
 /** Neighbouring places. A visit outside `precinct`, the mosque's own, is an outing. */
 export type Cluster =

@@ -4,9 +4,8 @@ import {
   type City,
   type Interval,
   type ItineraryItem,
-  type TripDetails,
 } from '../../trip';
-import { createCalendar, type TripCalendar } from '../calendar';
+import type { TripCalendar } from '../calendar';
 import { placeFixedItems } from '../fixed/place-fixed-items';
 import type { FixedPlan } from '../fixed/types';
 import { routeSlots, type RoutedSlot } from './legs';
@@ -21,8 +20,10 @@ export interface PlanContext {
   getDaySlots: (day: number) => RoutedSlot[];
 }
 
-export function createPlanContext(trip: TripDetails, items: readonly ItineraryItem[]): PlanContext {
-  const calendar = createCalendar(trip);
+export function createPlanContext(
+  calendar: TripCalendar,
+  items: readonly ItineraryItem[],
+): PlanContext {
   const { dayCount, limitedWalking } = calendar.trip;
   const activeItems = items.filter(({ deleted }) => !deleted).sort(compareItems);
   const itemsById = new Map(activeItems.map((item) => [item.id, item]));

@@ -2,7 +2,7 @@ import { getDayCity, getDayStart, VISITS_PER_DAY } from '../../trip';
 import { selectCodes } from '../blocks';
 import { getClockInterval, getClockMinute, listCongregations } from '../calendar';
 import { MIN_SLEEP_MINUTES } from '../fixed/types';
-import { getDuration, listGaps } from '../intervals';
+import { getDuration, intersectIntervals, listGaps, padInterval } from '../intervals';
 import type { DayNotice } from '../notices';
 import type { DayType } from '../shape-days';
 import { listNearbySlots, type PlanContext } from './context';
@@ -17,9 +17,11 @@ function countSleepMinutes(context: PlanContext, day: number): number {
     .filter(({ item }) => item.kind !== 'rest')
     .flatMap((slot) => getTravelSpan(slot) ?? []);
   const congregations = listCongregations(getDay(getDayCity(trip, day), day));
-  return listGaps(getClockInterval({ day }, '00:00', '24:00'), [...awake, ...congregations])
-    .map(getDuration)
-    .filter((minutes) => minutes >= MIN_SLEEP_GAP_MINUTES)
+  const wholeDay = getClockInterval({ day }, '00:00', '24:00');
+  // The padding lets a gap that spans midnight reach the minimum length.
+  return listGaps(padInterval(wholeDay, MIN_SLEEP_GAP_MINUTES), [...awake, ...congregations])
+    .filter((gap) => getDuration(gap) >= MIN_SLEEP_GAP_MINUTES)
+    .map((gap) => getDuration(intersectIntervals(gap, wholeDay)))
     .reduce((total, minutes) => total + minutes, 0);
 }
 

@@ -6,7 +6,7 @@ import {
   type ItineraryItem,
   type TripDetails,
 } from '../../trip';
-import { listDayNumbers } from '../calendar';
+import { createCalendar, listDayNumbers } from '../calendar';
 import { getDayType } from '../shape-days';
 import { createPlanContext, type PlanContext } from './context';
 import { getDayLoad } from './day-load';
@@ -39,7 +39,7 @@ function buildDayView(context: PlanContext, day: number): DayView {
 
 /** Derives everything that the plan screens show from the stored, possibly edited, `items`. */
 export function buildPlanView(trip: TripDetails, items: readonly ItineraryItem[]): PlanView {
-  const context = createPlanContext(trip, items);
+  const context = createPlanContext(createCalendar(trip), items);
   const { dayCount, stays } = context.calendar.trip;
   const days = listDayNumbers(1, dayCount).map((day) => buildDayView(context, day));
   return {

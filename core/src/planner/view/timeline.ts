@@ -1,6 +1,6 @@
 import { PRAYERS } from '../../prayer';
 import { minutesToClock } from '../../time';
-import { getDayCity } from '../../trip';
+import { getDayCity, getDayStart } from '../../trip';
 import { getDayOffset } from '../blocks';
 import type { Travel } from '../catalogue/travel';
 import { containsMinute } from '../intervals';
@@ -33,7 +33,7 @@ function listPrayerEntries(
       start,
       entry: {
         type: 'prayer',
-        key: `prayer:${prayer}`,
+        key: `prayer:${day}:${prayer}`,
         prayer: prayer === 'dhuhr' && isFriday ? 'jumuah' : prayer,
         time: minutesToClock(start),
         city,
@@ -88,7 +88,14 @@ export function buildTimeline(context: PlanContext, day: number): TimelineEntry[
     .flatMap((slot) => listSlotEntries(slot, day, listWarnings(context, slot, nearbySlots)));
 
   const timeline: TimedEntry[] = [];
-  let pendingPrayers = listPrayerEntries(context, day, nearbySlots);
+  // A day that runs past midnight also shows the next date's prayers up to its last item.
+  const lastEnd = context.getDaySlots(day).at(-1)?.interval?.end ?? -Infinity;
+  const nextDatePrayers =
+    lastEnd > getDayStart(day + 1) ? listPrayerEntries(context, day + 1, nearbySlots) : [];
+  let pendingPrayers = [
+    ...listPrayerEntries(context, day, nearbySlots),
+    ...nextDatePrayers.filter(({ start }) => start < lastEnd),
+  ];
   for (const slotEntry of slotEntries) {
     const entryStart = slotEntry.start ?? -Infinity;
     timeline.push(...pendingPrayers.filter(({ start }) => start <= entryStart), slotEntry);

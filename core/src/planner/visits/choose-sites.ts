@@ -2,6 +2,7 @@ import type { Pace, PlaceId } from '../../trip';
 import { SATURDAY } from '../calendar';
 import { getPlace, isOuting } from '../catalogue/places';
 import { LIGHT_DAY_VISITS, PROGRAMMES, type Route } from '../catalogue/routes';
+import { isDayTripCluster } from '../catalogue/travel';
 import {
   hasPlace,
   listDayPlaces,
@@ -20,6 +21,8 @@ const MAX_ESSENTIAL_SPACING_DAYS = 3;
 const DAY_COSTS = {
   qubaOnSaturday: -50,
   baqiWithRawdah: -30,
+  /** At one visit a day, this leaves the other mornings for the drives. */
+  loneRawdahOnFriday: -2.5,
   sharedDay: 8,
   outingOnFridayOrEid: 15,
   takesQubaSaturday: 20,
@@ -43,6 +46,14 @@ function listSuitableStops({ trip, usedPlaceIds }: StayDraft, route: Route): Pla
   );
 }
 
+/** A day trip is made once, so the user's own visit to any of its stops rules it out. */
+function isRouteAvailable({ stay, usedPlaceIds }: StayDraft, route: Route): boolean {
+  const isUsedDayTrip = route.stops.some(
+    (placeId) => usedPlaceIds.has(placeId) && isDayTripCluster(getPlace(placeId).cluster),
+  );
+  return stay.nights >= (route.minNights ?? 0) && !isUsedDayTrip;
+}
+
 function sortByCost(days: readonly DayDraft[], getCost: (day: DayDraft) => number): DayDraft[] {
   return days
     .map((day) => ({ day, cost: getCost(day) }))
@@ -59,6 +70,9 @@ function getEssentialCost(day: DayDraft, placeId: PlaceId, idealDay: number): nu
   if (!isEmptyDay(day)) cost += DAY_COSTS.sharedDay;
   if (placeId === 'quba' && isSaturday) cost += DAY_COSTS.qubaOnSaturday;
   if (placeId === 'rawdah' && isSaturday) cost += DAY_COSTS.takesQubaSaturday;
+  if (placeId === 'rawdah' && frame.isFriday && frame.quota === 1) {
+    cost += DAY_COSTS.loneRawdahOnFriday;
+  }
   if (placeId === 'baqi' && hasPlace(day, 'rawdah')) cost += DAY_COSTS.baqiWithRawdah;
   if ((frame.isFriday || frame.isEid) && isOuting(getPlace(placeId))) {
     cost += DAY_COSTS.outingOnFridayOrEid;
@@ -117,7 +131,7 @@ function addOptionalRoutes(draft: StayDraft): void {
     const siteDays = fullDays.filter((day) => !isEmptyDay(day)).map(({ frame }) => frame.day);
     if (siteDays.length >= maxSiteDays) return;
     const [leadId, ...neighbourIds] = listSuitableStops(draft, route);
-    if (!leadId || stay.nights < (route.minNights ?? 0)) continue;
+    if (!leadId || !isRouteAvailable(draft, route)) continue;
 
     const busyDays = [stay.firstDay, stay.lastDay, ...siteDays];
     const getCost = ({ frame }: DayDraft): number =>

@@ -2,6 +2,7 @@ import type { PlaceId } from '../../trip';
 import { getClockInterval } from '../calendar';
 import { getPlace, isOuting } from '../catalogue/places';
 import { PROGRAMMES } from '../catalogue/routes';
+import { isWalkable } from '../catalogue/travel';
 import type { CataloguePlace } from '../catalogue/types';
 import { getDuration, intersectIntervals } from '../intervals';
 import {
@@ -45,7 +46,9 @@ function isWorshipSuitable(draft: StayDraft, day: DayDraft, placeId: PlaceId): b
   const { stay, trip } = draft;
   if (placeId === PROGRAMMES[stay.city].nightPrayer) return isNightPrayerSuitable(draft, day);
   if (placeId === 'extra-tawaf') {
-    return trip.pace === 'intensive' || !listDayPlaces(day).some(isOuting);
+    // At the intensive pace it may follow a walk near the mosque, but never a drive.
+    const outings = listDayPlaces(day).filter(isOuting);
+    return outings.every((place) => trip.pace === 'intensive' && isWalkable(place, false));
   }
   if (placeId === 'greeting') {
     // The passage before the grave is for men. The stay's ends have greetings of their own.

@@ -22,13 +22,14 @@ export function listPlaceReasons(
 /** Adds to one day's visit blocks the reasons for the planner's choices. */
 export function addVisitReasons(party: Party, frame: DayFrame, blocks: readonly Block[]): Block[] {
   const firstOutdoorBlock = blocks.find(({ placeId }) => placeId && getPlace(placeId).outdoors);
+  const hasMinaStop = blocks.some(({ placeId }) => placeId === 'muzdalifah-mina');
   return blocks.map((block) => {
     const { placeId } = block;
     if (!placeId) return block;
     const isMorning = block.start < getClockMinute(frame, '11:00');
     const choiceReasons = selectCodes<ReasonCode>({
       qubaSaturday: placeId === 'quba' && frame.weekday === SATURDAY,
-      lightAfterUmrah: frame.isLight && getPlace(placeId).category !== 'worship',
+      minaOnTheWay: placeId === 'arafat' && !hasMinaStop,
       beforeHeat: frame.isSummer && isMorning && block === firstOutdoorBlock,
       shopBeforeFarewell: placeId === 'gift-shopping',
       lastTenNights: frame.isLastTenDays && placeId === PROGRAMMES[frame.city].nightPrayer,

@@ -62,7 +62,7 @@ export function getAdjacentDay(
 
 function isDayTripAllowed(draft: StayDraft, day: DayDraft): boolean {
   const { frame } = day;
-  if (draft.trip.pace === 'relaxed' || draft.trip.limitedWalking) return false;
+  if (draft.trip.pace === 'relaxed' || draft.trip.limitedWalking || frame.hasRite) return false;
   if (frame.type !== 'full' || frame.isFriday || frame.isLastTenDays || frame.isEid) return false;
   return !hasDayTrip(getAdjacentDay(draft, day, -1)) && !hasDayTrip(getAdjacentDay(draft, day, 1));
 }

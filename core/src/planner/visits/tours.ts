@@ -73,13 +73,14 @@ export function getStopInterval(stop: Stop, tourStart: number): Interval {
 }
 
 export function createStopBlocks(tour: Tour, { day, city }: CityDay, start: number): Block[] {
-  return tour.stops.map((stop, index) => ({
+  const firstNeighbour = tour.stops.find(({ place }) => place !== tour.lead);
+  return tour.stops.map((stop) => ({
     ...getStopInterval(stop, start),
     id: stop.id,
     kind: 'visit',
     placeId: stop.place.id,
     day,
     city,
-    reasons: index === 1 ? ['sharedOuting'] : [],
+    reasons: stop === firstNeighbour ? ['sharedOuting'] : [],
   }));
 }
