@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { isOnline } from '@/platform/network';
 import { createSavedStore } from '@/platform/storage';
 import type { Push } from '@/services/push';
-import { confirm } from '@/ui';
+import { confirm, toast } from '@/ui';
 import { LOCAL_TOKEN_PREFIX } from '../push-token';
 import { devFunctionUrl } from './connection';
 
@@ -26,7 +26,7 @@ async function drainInbox(): Promise<PushContent[]> {
   return response.json();
 }
 
-/** Receives what `localPushSender` sends, by polling it while the app is open. */
+/** Polls `localPushSender` while the app is open, and displays each message as a toast. */
 export const localPush: Push = {
   async requestPermission() {
     if (useLocalToken.getState().token) return 'granted';
@@ -49,7 +49,12 @@ export const localPush: Push = {
     const timer = setInterval(async () => {
       // The emulator is unreachable while it reloads. The next poll retries.
       const messages = await drainInbox().catch(() => []);
-      for (const message of messages) listener({ ...message, type: 'received' });
+      for (const { title, body, link } of messages) {
+        toast(`${title}\n${body}`.trim(), {
+          icon: 'bell-ring',
+          action: { label: 'Open', onPress: () => listener(link) },
+        });
+      }
     }, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   },

@@ -49,11 +49,12 @@ let lastSync = Promise.resolve();
  * Makes the server's registration match the current setting, language and account. Calls are
  * serialised, so an older state never overwrites a newer one. Failure sets `usePushSyncStatus`.
  */
-export function syncRegistration(push: Push): void {
+export function syncRegistration(push: Push): Promise<void> {
   lastSync = lastSync
     .then(() => updateRegistration(push))
     .then(
       () => usePushSyncStatus.setState({ hasFailed: false }),
       () => usePushSyncStatus.setState({ hasFailed: true }),
     );
+  return lastSync;
 }

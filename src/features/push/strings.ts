@@ -8,7 +8,6 @@ export const [useStrings] = defineStrings('push', {
     unsupported:
       'Notifications need the installed phone app. Alerts still show in Haramain Updates.',
     syncPending: 'This takes effect once we can reach the service.',
-    open: 'Open',
   },
   ms: {
     title: 'Amaran dan berita pesanan',
@@ -17,7 +16,6 @@ export const [useStrings] = defineStrings('push', {
     unsupported:
       'Pemberitahuan memerlukan aplikasi telefon. Amaran masih ada dalam Berita Haramain.',
     syncPending: 'Ini berkuat kuasa sebaik sahaja ada sambungan.',
-    open: 'Buka',
   },
   id: {
     title: 'Peringatan dan kabar pesanan',
@@ -26,6 +24,5 @@ export const [useStrings] = defineStrings('push', {
     unsupported:
       'Notifikasi memerlukan aplikasi ponsel. Peringatan tetap tampil di Kabar Haramain.',
     syncPending: 'Ini berlaku begitu layanan dapat dihubungi.',
-    open: 'Buka',
   },
 });

@@ -1,15 +1,12 @@
-import { isPushLink } from '@marhala/core/push';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useProfile } from '@/features/account';
 import { useLanguage } from '@/platform/i18n';
 import { useOnline } from '@/platform/network';
 import { useAppInFront } from '@/platform/visibility';
 import { useServices } from '@/services';
-import type { Push, PushEvent } from '@/services/push';
-import { toast } from '@/ui';
+import type { Push } from '@/services/push';
 import { syncRegistration, usePushSettings, usePushSyncStatus } from './registration';
-import { useStrings } from './strings';
 
 const RETRY_INTERVAL_MS = 60_000;
 
@@ -23,7 +20,7 @@ function useRegistrationSync(push: Push): void {
 
   // Syncing on each return to the foreground also picks up a rotated token or revoked permission.
   useEffect(() => {
-    if (isActive) syncRegistration(push);
+    if (isActive) void syncRegistration(push);
   }, [push, isActive, isEnabled, profileId, language]);
 
   useEffect(() => {
@@ -33,17 +30,9 @@ function useRegistrationSync(push: Push): void {
   }, [push, isActive, hasFailed]);
 }
 
-/** Keeps this device's registration current, and displays or opens incoming messages. */
+/** Keeps this device's registration current, and opens the link of a tapped message. */
 export function usePushDelivery(): void {
-  const t = useStrings();
   const { push } = useServices();
   useRegistrationSync(push);
-
-  const handleEvent = useEffectEvent(({ type, title, link }: PushEvent) => {
-    if (!isPushLink(link)) return;
-    const openLink = (): void => router.push(link);
-    if (type === 'opened') openLink();
-    else toast(title, { icon: 'bell-ring', action: { label: t('open'), onPress: openLink } });
-  });
-  useEffect(() => push.onMessage((event) => handleEvent(event)), [push]);
+  useEffect(() => push.onMessage((link) => router.push(link)), [push]);
 }

@@ -36,6 +36,32 @@ async function createChannel({ id, name }: Channel): Promise<void> {
   });
 }
 
+export async function requestNotificationPermission(
+  channel: Channel,
+): Promise<NotificationPermission> {
+  // Android 13 shows the prompt only once a channel exists.
+  await createChannel(channel);
+  return toPermission(await Notifications.requestPermissionsAsync());
+}
+
+/**
+ * Reports taps on the notifications that match `predicate`, including the tap that launched the
+ * app. Returns a function that removes the listener.
+ */
+export function addResponseListener(
+  predicate: (request: Notifications.NotificationRequest) => boolean,
+  listener: (request: Notifications.NotificationRequest) => void,
+): () => void {
+  const handleResponse = (response: Notifications.NotificationResponse | null): void => {
+    if (!response || !predicate(response.notification.request)) return;
+    Notifications.clearLastNotificationResponse();
+    listener(response.notification.request);
+  };
+  handleResponse(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  return () => subscription.remove();
+}
+
 async function writeSchedule(
   channel: Channel,
   notifications: ScheduledNotification[],
@@ -70,27 +96,15 @@ let lastWrite: Promise<void> = Promise.resolve();
 /** Null in index.web.ts. */
 export const localNotifications: LocalNotifications | null = {
   getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
-  async requestPermission(channel) {
-    // Android 13 shows the prompt only once a channel exists.
-    await createChannel(channel);
-    return toPermission(await Notifications.requestPermissionsAsync());
-  },
+  requestPermission: requestNotificationPermission,
   replaceScheduled(channel, notifications) {
     // Writes are serialised, so that an older schedule cannot overwrite a newer one.
     const startWrite = (): Promise<void> => writeSchedule(channel, notifications);
     lastWrite = lastWrite.then(startWrite, startWrite);
     return lastWrite;
   },
-  addTapListener(channelId, listener) {
-    const handleResponse = (response: Notifications.NotificationResponse | null): void => {
-      if (!response?.notification.request.identifier.startsWith(`${channelId}:`)) return;
-      Notifications.clearLastNotificationResponse();
-      listener();
-    };
-    handleResponse(Notifications.getLastNotificationResponse());
-    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-    return () => subscription.remove();
-  },
+  addTapListener: (channelId, listener) =>
+    addResponseListener(({ identifier }) => identifier.startsWith(`${channelId}:`), listener),
   openExactAlarmSettings:
     Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_MIN_API_LEVEL
       ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
