@@ -55,7 +55,7 @@ function selectKeptItems(items: readonly ItineraryItem[]): ItineraryItem[] {
   });
 }
 
-function rebuildItems(
+export function rebuildItems(
   oldTrip: Trip,
   newTrip: Trip,
   items: readonly ItineraryItem[],
