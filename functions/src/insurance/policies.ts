@@ -7,16 +7,15 @@ import {
   type InsurancePlan,
   type InsurancePolicy,
 } from '@marhala/core/insurance';
+import { isOrderCreated } from '../checkout';
 import { db, rowOf } from '../lib/database';
-import { denial, handle, refusal } from '../lib/handler';
+import { handle, refusal } from '../lib/handler';
 import type { Insurer } from './insurer';
 
 export const createPolicyHandler = handle(createPolicy, ({ input, caller, now }) =>
   db.runTransaction(async (transaction) => {
     const reference = db.doc(`insurancePolicies/${input.id}`);
-    const existing = rowOf<InsurancePolicy>(await transaction.get(reference));
-    if (existing?.profileId === caller.id) return;
-    if (existing) throw denial();
+    if (await isOrderCreated(transaction, reference, caller.id)) return;
 
     const planReference = db.doc(`insurancePlans/${input.planCode}`);
     const plan = rowOf<InsurancePlan>(await transaction.get(planReference));

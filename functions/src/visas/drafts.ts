@@ -6,6 +6,7 @@ import {
   getAttachmentPath,
   type VisaDraft,
 } from '@marhala/core/visa';
+import { isOrderCreated } from '../checkout';
 import { db } from '../lib/database';
 import { handle, refusal } from '../lib/handler';
 import { applications, deleteAttachments, getOwnApplication } from './documents';
@@ -23,7 +24,7 @@ export const copyRejectedVisaHandler = handle(copyRejectedVisa, ({ input, caller
   db.runTransaction(async (transaction) => {
     const source = await getOwnApplication(transaction, input.applicationId, caller.id);
     if (source.status !== 'rejected') throw refusal('notRejected');
-    if ((await transaction.get(applications.doc(input.draftId))).exists) return;
+    if (await isOrderCreated(transaction, applications.doc(input.draftId), caller.id)) return;
     const attachments = await transaction.getAll(
       ...ATTACHMENT_IDS.map((attachmentId) => db.doc(getAttachmentPath(source.id, attachmentId))),
     );

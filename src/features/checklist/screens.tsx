@@ -1,10 +1,21 @@
-import { router } from 'expo-router';
+import type { Trip } from '@marhala/core/trip';
 import type { ReactNode } from 'react';
+import { BookingChecklistRow } from '@/features/guides';
+import { InsuranceChecklistRow } from '@/features/insurance';
 import { TripScreen } from '@/features/trip';
-import { ListRow } from '@/ui';
+import { VisaChecklistRow } from '@/features/visa';
+import { Divider } from '@/ui';
 
-function ServiceRows(): ReactNode {
-  return <ListRow icon="passport" title="Visa" onPress={() => router.push('/visa')} />;
+function ServiceRows({ trip }: { trip: Trip }): ReactNode {
+  return (
+    <>
+      <VisaChecklistRow trip={trip} />
+      <Divider />
+      <InsuranceChecklistRow trip={trip} />
+      <Divider />
+      <BookingChecklistRow trip={trip} />
+    </>
+  );
 }
 
 export function TripTabScreen(): ReactNode {

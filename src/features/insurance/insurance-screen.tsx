@@ -7,18 +7,7 @@ import { OrderCard } from '@/features/checkout';
 import { TripRequired, useCurrentTrip } from '@/features/trip';
 import { useFormat, useLanguage } from '@/platform/i18n';
 import { useNow } from '@/platform/visibility';
-import {
-  Badge,
-  Button,
-  GroupedList,
-  Hero,
-  IconWell,
-  ListRow,
-  Row,
-  Screen,
-  Section,
-  Text,
-} from '@/ui';
+import { Badge, Button, GroupedList, EmblemHero, ListRow, Row, Screen, Section, Text } from '@/ui';
 import { describePolicy } from './activity';
 import { useOwnPolicies } from './queries';
 import { useStrings } from './strings';
@@ -54,14 +43,7 @@ export function InsuranceScreen(): ReactNode {
         )
       }
     >
-      <Hero gradient="teal">
-        <Row>
-          <Text variant="headline" color="onHero" grow>
-            {t('heading')}
-          </Text>
-          <IconWell icon="shield-check" tone="glass" size={52} />
-        </Row>
-        <Text color="onHeroSoft">{t('intro')}</Text>
+      <EmblemHero gradient="teal" icon="shield-check" title={t('heading')} detail={t('intro')}>
         {trip && (
           <Row gap="sm" wrap>
             <Badge
@@ -76,7 +58,7 @@ export function InsuranceScreen(): ReactNode {
             />
           </Row>
         )}
-      </Hero>
+      </EmblemHero>
       <SavedBanner live={ownPolicies} />
       {policies.length > 0 && (
         <Section title={t('policies')}>

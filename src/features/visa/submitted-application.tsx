@@ -10,20 +10,9 @@ import type { ReactNode } from 'react';
 import { useServerAction } from '@/features/account';
 import { PaymentPanel, useOrderId } from '@/features/checkout';
 import { callServer } from '@/platform/backend';
-import { useLanguage } from '@/platform/i18n';
+import { useFormat, useLanguage } from '@/platform/i18n';
 import { useNow } from '@/platform/visibility';
-import {
-  ActionButton,
-  Badge,
-  Banner,
-  Card,
-  Column,
-  Hero,
-  IconWell,
-  Row,
-  Section,
-  Text,
-} from '@/ui';
+import { ActionButton, Badge, Banner, Card, Column, EmblemHero, Row, Section, Text } from '@/ui';
 import { describeVisa } from './activity';
 import { DeleteButton } from './delete-button';
 import { useStrings } from './strings';
@@ -68,6 +57,7 @@ function RejectionNotice({ application }: ApplicationProps): ReactNode {
 
 export function SubmittedApplication({ application }: ApplicationProps): ReactNode {
   const t = useStrings();
+  const format = useFormat();
   const now = useNow(HOUR_MS);
   const summary = describeVisa(application, useLanguage(), now);
   const isApproved = application.status === 'approved';
@@ -83,20 +73,20 @@ export function SubmittedApplication({ application }: ApplicationProps): ReactNo
   );
   return (
     <>
-      <Hero gradient={isApproved ? 'hero' : 'blue'}>
-        <Row gap="lg">
-          <IconWell icon={isApproved ? 'check-decagram' : 'passport'} tone="glass" size={56} />
-          <Column gap="xs" grow>
-            <Text variant="title" color="onHero">
-              {application.fullName}
-            </Text>
-            <Text variant="detail" color="onHeroSoft">
-              {summary.detail}
-            </Text>
-            <Badge tone="glass" label={summary.status.label} />
-          </Column>
+      <EmblemHero
+        gradient={isApproved ? 'hero' : 'blue'}
+        icon={isApproved ? 'check-decagram' : 'passport'}
+        title={application.fullName}
+      >
+        <Row gap="sm" wrap>
+          <Badge tone="glass" label={summary.status.label} />
+          <Badge
+            tone="glass"
+            icon="calendar"
+            label={format.dateRange(application.arrival, application.departure)}
+          />
         </Row>
-      </Hero>
+      </EmblemHero>
       {application.status === 'rejected' && <RejectionNotice application={application} />}
       {isFeeDue && paymentPanel}
       <Section title={t('progress')}>

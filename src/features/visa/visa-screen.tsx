@@ -12,18 +12,7 @@ import { OrderCard } from '@/features/checkout';
 import { TripRequired, useCurrentTrip } from '@/features/trip';
 import { useFormat, useLanguage } from '@/platform/i18n';
 import { useNow } from '@/platform/visibility';
-import {
-  Badge,
-  Banner,
-  GroupedList,
-  Hero,
-  IconWell,
-  ListRow,
-  Row,
-  Screen,
-  Section,
-  Text,
-} from '@/ui';
+import { Badge, Banner, GroupedList, EmblemHero, ListRow, Row, Screen, Section, Text } from '@/ui';
 import { describeVisa } from './activity';
 import { useOwnApplications, useVisaFee } from './queries';
 import { useStrings } from './strings';
@@ -35,14 +24,12 @@ function VisaHero({ trip }: { trip: Trip | null }): ReactNode {
   const { data: fee } = useVisaFee();
   return (
     <>
-      <Hero gradient="blue">
-        <Row>
-          <Text variant="headline" color="onHero" grow>
-            {t('list.heading')}
-          </Text>
-          <IconWell icon="passport" tone="glass" size={52} />
-        </Row>
-        <Text color="onHeroSoft">{t('list.intro')}</Text>
+      <EmblemHero
+        gradient="blue"
+        icon="passport"
+        title={t('list.heading')}
+        detail={t('list.intro')}
+      >
         <Row gap="sm" wrap>
           {trip && (
             <Badge
@@ -59,7 +46,7 @@ function VisaHero({ trip }: { trip: Trip | null }): ReactNode {
             />
           )}
         </Row>
-      </Hero>
+      </EmblemHero>
       {fee === null && <Banner message={t('list.closed')} />}
     </>
   );

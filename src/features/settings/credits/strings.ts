@@ -1,0 +1,88 @@
+import { defineStrings } from '@/platform/i18n';
+
+export const [useStrings] = defineStrings('credits', {
+  en: {
+    title: 'Credits',
+    heading: 'With thanks',
+    intro: 'Marhala stands on the work of these people and projects.',
+    group: {
+      quran: "Qur'an",
+      duas: 'Duas and guides',
+      prayer: 'Prayer times',
+      design: 'Type and icons',
+    },
+    use: {
+      arabic: 'Arabic text',
+      english: 'English translation',
+      malay: 'Malay translation',
+      indonesian: 'Indonesian translation',
+      duas: 'Arabic text of the duas',
+      timetables: 'Official timetables that our times follow',
+      astronomy: 'Position of the sun',
+      cities: 'City names and locations',
+      timeZones: 'Time zone boundaries',
+      fonts: 'Typefaces',
+      icons: 'Icons',
+    },
+    authorship:
+      'The rite guides, transliterations and dua meanings were written by an AI model and have not been reviewed by a scholar. When in doubt, ask your Mutawwif or teacher.',
+    notice: 'Tanzil notice',
+    openSite: 'Open tanzil.net',
+  },
+  ms: {
+    title: 'Penghargaan',
+    heading: 'Terima kasih',
+    intro: 'Marhala dibina atas usaha individu dan projek ini.',
+    group: {
+      quran: 'Al-Quran',
+      duas: 'Doa dan panduan',
+      prayer: 'Waktu solat',
+      design: 'Fon dan ikon',
+    },
+    use: {
+      arabic: 'Teks Arab',
+      english: 'Terjemahan Inggeris',
+      malay: 'Terjemahan Melayu',
+      indonesian: 'Terjemahan Indonesia',
+      duas: 'Teks Arab doa',
+      timetables: 'Jadual rasmi yang menjadi rujukan waktu kami',
+      astronomy: 'Kedudukan matahari',
+      cities: 'Nama dan lokasi bandar',
+      timeZones: 'Sempadan zon waktu',
+      fonts: 'Fon',
+      icons: 'Ikon',
+    },
+    authorship:
+      'Panduan manasik, ejaan rumi dan maksud doa ditulis oleh model AI dan belum disemak oleh ulama. Jika ragu, tanya Mutawwif atau guru anda.',
+    notice: 'Notis Tanzil',
+    openSite: 'Buka tanzil.net',
+  },
+  id: {
+    title: 'Sumber dan kredit',
+    heading: 'Terima kasih',
+    intro: 'Marhala dibangun di atas karya orang-orang dan proyek ini.',
+    group: {
+      quran: "Al-Qur'an",
+      duas: 'Doa dan panduan',
+      prayer: 'Waktu salat',
+      design: 'Huruf dan ikon',
+    },
+    use: {
+      arabic: 'Teks Arab',
+      english: 'Terjemahan Inggris',
+      malay: 'Terjemahan Melayu',
+      indonesian: 'Terjemahan Indonesia',
+      duas: 'Teks Arab doa',
+      timetables: 'Jadwal resmi yang menjadi acuan waktu kami',
+      astronomy: 'Posisi matahari',
+      cities: 'Nama dan lokasi kota',
+      timeZones: 'Batas zona waktu',
+      fonts: 'Jenis huruf',
+      icons: 'Ikon',
+    },
+    authorship:
+      'Panduan manasik, transliterasi, dan arti doa ditulis oleh model AI dan belum ditinjau ulama. Jika ragu, tanyakan kepada Mutawwif atau guru Anda.',
+    notice: 'Pemberitahuan Tanzil',
+    openSite: 'Buka tanzil.net',
+  },
+});
