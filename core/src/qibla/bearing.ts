@@ -1,9 +1,10 @@
+import type { Coordinates } from '../prayer/place';
 import { normalizeDegrees, toDegrees, toRadians } from './angles';
 
 export const KAABA_COORDINATES = { latitude: 21.4225, longitude: 39.8262 };
 
 /** Returns the initial great-circle bearing to the Kaaba, in degrees clockwise from true north. */
-export function qiblaBearing(origin: { latitude: number; longitude: number }): number {
+export function qiblaBearing(origin: Coordinates): number {
   const originLatitude = toRadians(origin.latitude);
   const kaabaLatitude = toRadians(KAABA_COORDINATES.latitude);
   const longitudeDelta = toRadians(KAABA_COORDINATES.longitude - origin.longitude);
