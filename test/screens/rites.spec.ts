@@ -1,7 +1,18 @@
 import { getButton, getVisibleText } from '../support/browser';
 import { defineScreenTest } from '../support/screen-test';
 
-const RITE_IDS = ['ihram', 'tawaf', 'sai', 'tahallul', 'farewell-tawaf', 'wudu', 'ghusl', 'tayammum', 'travellers-prayer', 'visiting-madinah'];
+const RITE_IDS = [
+  'ihram',
+  'tawaf',
+  'sai',
+  'tahallul',
+  'farewell-tawaf',
+  'wudu',
+  'ghusl',
+  'tayammum',
+  'travellers-prayer',
+  'visiting-madinah',
+];
 
 defineScreenTest('Rite guides', async ({ page, captureScreen, selectLabel }) => {
   await page.goto('/rites');
@@ -9,7 +20,9 @@ defineScreenTest('Rite guides', async ({ page, captureScreen, selectLabel }) => 
   await captureScreen('rites');
   for (const riteId of RITE_IDS) {
     await page.goto(`/rites/${riteId}`);
-    await page.getByRole('heading', { name: selectLabel('Steps', 'Langkah'), exact: true }).waitFor();
+    await page
+      .getByRole('heading', { name: selectLabel('Steps', 'Langkah'), exact: true })
+      .waitFor();
     await captureScreen(`rite-${riteId}`);
   }
 });

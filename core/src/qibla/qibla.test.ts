@@ -1,6 +1,14 @@
 import { Coordinates, Qibla } from 'adhan';
 import fc from 'fast-check';
-import { getMagneticHeading, getShortestRotation, getTurn, isFieldDistorted, needsPositionFix, qiblaBearing, resolveQibla } from '.';
+import {
+  getMagneticHeading,
+  getShortestRotation,
+  getTurn,
+  isFieldDistorted,
+  needsPositionFix,
+  qiblaBearing,
+  resolveQibla,
+} from '.';
 
 const SEED = 20270108;
 const KUALA_LUMPUR = { latitude: 3.139, longitude: 101.6869 };
@@ -82,10 +90,16 @@ describe('getMagneticHeading', () => {
   });
 
   test('is unchanged when the top edge is raised by 45 degrees', () => {
-    const raiseTopEdge = ({ x, y, z }) => ({ x, y: (y + z) * Math.SQRT1_2, z: (z - y) * Math.SQRT1_2 });
+    const raiseTopEdge = ({ x, y, z }) => ({
+      x,
+      y: (y + z) * Math.SQRT1_2,
+      z: (z - y) * Math.SQRT1_2,
+    });
     const fieldFacingNorthEast = { x: -21, y: 21, z: -20 };
     const up = { x: 0, y: 0, z: 9.8 };
-    expect(getMagneticHeading(raiseTopEdge(fieldFacingNorthEast), raiseTopEdge(up))).toBeCloseTo(45);
+    expect(getMagneticHeading(raiseTopEdge(fieldFacingNorthEast), raiseTopEdge(up))).toBeCloseTo(
+      45,
+    );
   });
 });
 
@@ -107,7 +121,9 @@ describe('resolveQibla', () => {
   });
 
   test('gives no bearing from an approximate fix in Makkah', () => {
-    expect(resolveQibla(KAABA, createFixNorthOfKaaba(0.1, 2))).toEqual({ kind: 'positionTooCoarse' });
+    expect(resolveQibla(KAABA, createFixNorthOfKaaba(0.1, 2))).toEqual({
+      kind: 'positionTooCoarse',
+    });
   });
 
   test('prefers a fix south of the Kaaba to a stale place north of it', () => {

@@ -40,6 +40,7 @@ export function resolveQibla(place: Coordinates, fix?: PositionFix): Qibla {
   const distanceKm = getDistanceKm(origin, KAABA_COORDINATES);
 
   if (distanceKm + origin.accuracyKm <= BESIDE_KAABA_RADIUS_KM) return { kind: 'besideKaaba' };
-  if (distanceKm < origin.accuracyKm * MIN_DISTANCE_TO_ACCURACY_RATIO) return { kind: 'positionTooCoarse' };
+  if (distanceKm < origin.accuracyKm * MIN_DISTANCE_TO_ACCURACY_RATIO)
+    return { kind: 'positionTooCoarse' };
   return { kind: 'direction', bearing: qiblaBearing(origin), distanceKm };
 }

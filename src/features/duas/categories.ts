@@ -76,7 +76,7 @@ export const CATEGORIES = {
     ],
   },
   'after-prayer': {
-    icon: 'dots-circle',
+    icon: 'star-crescent',
     gradient: 'accent',
     duas: [
       ...getDuas('prayer-istighfar', 'prayer-salam', 'prayer-la-mania', 'prayer-mukhlisin'),

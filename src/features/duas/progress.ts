@@ -33,3 +33,10 @@ export function countCompleteDuas(duas: Dua[], counts: DuaCounts): number {
 export function findIncompleteDua(duas: Dua[], counts: DuaCounts): Dua | undefined {
   return duas.find((dua) => !isDuaComplete(dua, counts));
 }
+
+/** Returns the dua at which the user stopped, or else the first that they skipped. */
+export function findResumeDua(duas: Dua[], counts: DuaCounts): Dua | undefined {
+  const lastCountedIndex = duas.findLastIndex((dua) => counts[dua.id]);
+  const remainingDuas = duas.slice(Math.max(lastCountedIndex, 0));
+  return findIncompleteDua(remainingDuas, counts) ?? findIncompleteDua(duas, counts);
+}

@@ -18,7 +18,6 @@ import {
   Row,
   Screen,
   shareText,
-  size,
   space,
   Text,
 } from '@/ui';
@@ -52,32 +51,36 @@ function FavouriteButton({ duaId }: { duaId: DuaId }): ReactNode {
   );
 }
 
-function DuaDetails({ dua, onUndo }: { dua: Dua; onUndo?(): void }): ReactNode {
+interface DuaDetailsProps {
+  dua: Dua;
+  canUndo: boolean;
+  onUndo(): void;
+}
+
+function DuaDetails({ dua, canUndo, onUndo }: DuaDetailsProps): ReactNode {
   const t = useStrings();
   const common = useCommon();
   const language = useLanguage();
   const sharedText = formatDuaForSharing(dua, language);
   return (
     <Column>
-      <Column gap={0}>
-        <Text role="heading" aria-level={2} aria-live="polite" variant="title">
+      <Row gap="sm">
+        <Text role="heading" aria-level={2} aria-live="polite" variant="title" grow>
           {dua.title[language]}
         </Text>
-        <Row justify="space-between" wrap style={styles.repeatRow}>
-          <Badge icon="repeat" label={t('repeat', { count: dua.repeatCount })} />
-          {onUndo && (
-            <Button
-              compact
-              variant="text"
-              icon="undo"
-              label={common('action.undo')}
-              onPress={onUndo}
-            />
-          )}
-        </Row>
-      </Column>
+        <Button
+          compact
+          variant="outlined"
+          label={common('action.undo')}
+          disabled={!canUndo}
+          onPress={onUndo}
+        />
+      </Row>
       {dua.note && <Banner message={dua.note[language]} />}
       <Card>
+        {dua.repeatCount > 1 && (
+          <Badge icon="repeat" label={t('repeat', { count: dua.repeatCount })} />
+        )}
         <DuaPassage dua={dua} />
       </Card>
       <Row>
@@ -163,13 +166,16 @@ function Reader({ setId, duas, dua }: { setId: SetId; duas: Dua[]; dua: Dua }): 
       footer={
         <>
           {completedCount === duas.length && (
-            <Banner
-              tone="accent"
-              icon="check-circle-outline"
-              title={t('setComplete')}
-              message={t('setCompleteWish')}
-              action={{ label: common('action.done'), onPress: () => goBack(`/duas/${setId}`) }}
-            />
+            <Row>
+              <Text variant="label" color="accent" aria-live="polite" grow>
+                {t('setComplete')}
+              </Text>
+              <Button
+                compact
+                label={common('action.done')}
+                onPress={() => goBack(`/duas/${setId}`)}
+              />
+            </Row>
           )}
           <Row gap="sm">
             <IconButton
@@ -191,7 +197,7 @@ function Reader({ setId, duas, dua }: { setId: SetId; duas: Dua[]; dua: Dua }): 
         </>
       }
     >
-      <DuaDetails dua={dua} onUndo={count > 0 ? decrementCount : undefined} />
+      <DuaDetails dua={dua} canUndo={count > 0} onUndo={decrementCount} />
     </Screen>
   );
 }
@@ -214,5 +220,4 @@ export function ReaderScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   progress: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-  repeatRow: { minHeight: size.touch, alignContent: 'center' },
 });

@@ -19,7 +19,7 @@ import { isSetId, type SetId } from './categories';
 import type { Dua } from './content';
 import { saveDuaCounts, useDuaCounts } from './counts-store';
 import { useSetDuas } from './favourites-store';
-import { findIncompleteDua } from './progress';
+import { findResumeDua } from './progress';
 import { SetHero } from './set-hero';
 import { useStrings } from './strings';
 
@@ -35,10 +35,11 @@ function DuaRow({ dua, position, count, onPress }: DuaRowProps): ReactNode {
   const t = useStrings();
   const language = useLanguage();
   const isComplete = count >= dua.repeatCount;
+  const repeatLabel = dua.repeatCount > 1 ? t('repeat', { count: dua.repeatCount }) : undefined;
   return (
     <ListRow
       title={dua.title[language]}
-      detail={isComplete ? t('recited') : t('repeat', { count: dua.repeatCount })}
+      detail={isComplete ? t('recited') : repeatLabel}
       onPress={onPress}
       leading={
         <Ring progress={count / dua.repeatCount} size={42} stroke={3}>
@@ -60,7 +61,7 @@ function SetOverview({ setId }: { setId: SetId }): ReactNode {
   const duas = useSetDuas(setId);
   const counts = useDuaCounts(setId);
   const hasProgress = duas.some((dua) => counts[dua.id]);
-  const nextDua = findIncompleteDua(duas, counts);
+  const nextDua = findResumeDua(duas, counts);
 
   function openDua(dua: Dua): void {
     router.navigate(`/duas/${setId}/${dua.id}`);

@@ -19,7 +19,10 @@ export function useHeading(): Heading | null | undefined {
   useEffect(() => {
     if (!isVisible) return;
     const pendingSubscription = watchHeading(setHeading).catch(() => setHeading(null));
-    const timer = setTimeout(() => setHeading((current) => current ?? null), FIRST_READING_TIMEOUT_MS);
+    const timer = setTimeout(
+      () => setHeading((current) => current ?? null),
+      FIRST_READING_TIMEOUT_MS,
+    );
     return () => {
       clearTimeout(timer);
       void pendingSubscription.then((subscription) => subscription?.remove());

@@ -1,5 +1,14 @@
-import { getMagneticHeading, isFieldDistorted, normalizeDegrees, type Vector } from '@marhala/core/qibla';
-import { getForegroundPermissionsAsync, watchHeadingAsync, type LocationHeadingObject } from 'expo-location';
+import {
+  getMagneticHeading,
+  isFieldDistorted,
+  normalizeDegrees,
+  type Vector,
+} from '@marhala/core/qibla';
+import {
+  getForegroundPermissionsAsync,
+  watchHeadingAsync,
+  type LocationHeadingObject,
+} from 'expo-location';
 import { Accelerometer, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 import type { Heading, HeadingListener, HeadingSubscription } from './types';
@@ -32,7 +41,11 @@ function watchMagnetometer(listener: HeadingListener): HeadingSubscription {
     up = toUpVector(acceleration);
   });
   const magnetometerSubscription = Magnetometer.addListener((field) => {
-    listener({ degrees: getMagneticHeading(field, up), isTrueNorth: false, needsCalibration: isFieldDistorted(field) });
+    listener({
+      degrees: getMagneticHeading(field, up),
+      isTrueNorth: false,
+      needsCalibration: isFieldDistorted(field),
+    });
   });
   return {
     remove() {

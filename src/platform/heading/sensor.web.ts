@@ -10,5 +10,7 @@ export async function watchHeading(listener: HeadingListener): Promise<HeadingSu
   }
   listener(null);
   window.addEventListener('deviceorientationabsolute', handleOrientation);
-  return { remove: () => window.removeEventListener('deviceorientationabsolute', handleOrientation) };
+  return {
+    remove: () => window.removeEventListener('deviceorientationabsolute', handleOrientation),
+  };
 }

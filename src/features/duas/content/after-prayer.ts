@@ -71,9 +71,9 @@ export const AFTER_PRAYER_TEXTS = {
   },
   'prayer-fajr-knowledge': {
     title: {
-      en: 'Knowledge and provision',
-      ms: 'Memohon ilmu dan rezeki',
-      id: 'Memohon ilmu dan rezeki',
+      en: 'After Fajr: for knowledge',
+      ms: 'Selepas Subuh: memohon ilmu',
+      id: 'Setelah Subuh: memohon ilmu',
     },
     transliteration:
       'Allāhumma innī as’aluka ‘ilman nāfi‘ā, wa rizqan ṭayyibā, wa ‘amalan mutaqabbalā.',

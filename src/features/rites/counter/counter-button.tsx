@@ -6,14 +6,15 @@ import { RoundRing } from './round-ring';
 import { getGuidanceKey, getSaiDirection, ROUND_COUNT, type CountedRiteId } from './rounds';
 import { useCounterStrings } from './strings';
 
-const MIN_RING_SIZE = 190;
+const MIN_RING_SIZE = 104;
 const MAX_RING_SIZE = 300;
+const COUNT_TO_RING_SIZE_RATIO = 0.56;
 
 /** The count inside a ring that fills the space left by the surrounding text. */
 function CountDial({ completedRounds }: { completedRounds: number }): ReactNode {
-  const t = useCounterStrings();
   const styles = useStyles();
   const [ringSize, setRingSize] = useState(MIN_RING_SIZE);
+  const fontSize = ringSize * COUNT_TO_RING_SIZE_RATIO;
 
   function fitRing({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     setRingSize(Math.min(layout.width, layout.height, MAX_RING_SIZE));
@@ -23,17 +24,13 @@ function CountDial({ completedRounds }: { completedRounds: number }): ReactNode 
     <View style={styles.dialArea} onLayout={fitRing}>
       <View style={[StyleSheet.absoluteFill, styles.centered]}>
         <RoundRing completedRounds={completedRounds} size={ringSize}>
-          <Text variant="giant" color="onHero" maxFontSizeMultiplier={1}>
-            {completedRounds}
-          </Text>
           <Text
-            variant="label"
-            color="onHeroSoft"
-            maxFontSizeMultiplier={1.2}
-            center
-            style={styles.dialCaption}
+            variant="giant"
+            color="onHero"
+            allowFontScaling={false}
+            style={{ fontSize, lineHeight: fontSize * 1.2 }}
           >
-            {t('outOfSeven')}
+            {completedRounds}
           </Text>
         </RoundRing>
       </View>
@@ -53,34 +50,34 @@ export function CounterButton({ riteId, completedRounds, onPress }: CounterButto
   const styles = useStyles();
   const isComplete = completedRounds === ROUND_COUNT;
   const currentRound = completedRounds + 1;
-  const unit = riteId === 'sai' ? 'length' : 'round';
-  const destination =
-    riteId === 'sai' && !isComplete ? getSaiDirection(currentRound).destination : undefined;
+  const destination = riteId === 'sai' ? getSaiDestination(currentRound) : 'blackStone';
+  const countLabel = t(riteId === 'sai' ? 'lengthsCompleted' : 'roundsCompleted', {
+    completed: completedRounds,
+  });
+  const roundTitle = t(`headingTo.${destination}`, { number: currentRound });
   const guidance = t(`guidance.${getGuidanceKey(riteId, completedRounds)}`);
-  const tapInstruction = t(`tapAt.${destination ?? 'blackStone'}`);
+  const tapInstruction = t(`tapAt.${destination}`);
   return (
     <Touchable
-      label={t(`${unit}.completed`, { completed: completedRounds })}
-      accessibilityHint={isComplete ? guidance : `${guidance} ${tapInstruction}`}
+      label={countLabel}
+      accessibilityHint={isComplete ? guidance : `${roundTitle}. ${guidance} ${tapInstruction}`}
       aria-live="polite"
       onPress={onPress}
       style={styles.button}
     >
       <Hero style={styles.button}>
-        <Column gap="xxs">
-          <Text variant="title" color="onHero" center>
-            {isComplete ? t('complete') : t(`${unit}.current`, { number: currentRound })}
-          </Text>
-          {destination && (
-            <Text variant="headline" color="heroGold" center>
-              {t(`direction.${destination}`)}
-            </Text>
-          )}
-        </Column>
+        <Text variant="heading" color="onHero" center>
+          {countLabel}
+        </Text>
         <CountDial completedRounds={completedRounds} />
-        <GuideText color="onHero" center>
-          {guidance}
-        </GuideText>
+        <Column gap="xs">
+          <Text variant="title" color="heroGold" center>
+            {isComplete ? t('complete') : roundTitle}
+          </Text>
+          <GuideText color="onHero" center>
+            {guidance}
+          </GuideText>
+        </Column>
         {!isComplete && (
           <Row gap="sm" justify="center" style={styles.instruction}>
             <Icon name="gesture-tap" color="heroGold" />
@@ -97,7 +94,6 @@ export function CounterButton({ riteId, completedRounds, onPress }: CounterButto
 const useStyles = makeStyles(({ color }) => ({
   button: { flexGrow: 1, userSelect: 'none' },
   dialArea: { flexGrow: 1, minHeight: MIN_RING_SIZE },
-  dialCaption: { maxWidth: '62%', marginTop: -space.sm, marginBottom: space.lg },
   centered: { alignItems: 'center', justifyContent: 'center' },
   instruction: { padding: space.md, borderRadius: radius.lg, backgroundColor: color.heroShade },
   instructionText: { flexShrink: 1 },

@@ -7,8 +7,6 @@ const RAML_ROUND_COUNT = 3;
 const COUNTED_RITE_IDS = ['tawaf', 'sai', 'farewell-tawaf'] as const;
 export type CountedRiteId = (typeof COUNTED_RITE_IDS)[number];
 
-type Hill = 'safa' | 'marwah';
-
 type GuidanceKey =
   | 'tawafStart'
   | 'tawafRaml'
@@ -25,10 +23,8 @@ export function isCountedRiteId(value: string): value is CountedRiteId {
 }
 
 /** `lengthNumber` is 1-based. Odd lengths end at Marwah. */
-export function getSaiDirection(lengthNumber: number): { origin: Hill; destination: Hill } {
-  return lengthNumber % 2 === 1
-    ? { origin: 'safa', destination: 'marwah' }
-    : { origin: 'marwah', destination: 'safa' };
+export function getSaiDestination(lengthNumber: number): 'safa' | 'marwah' {
+  return lengthNumber % 2 === 1 ? 'marwah' : 'safa';
 }
 
 /** Selects the guidance for the round in progress, or for what follows the last round. */
@@ -44,8 +40,6 @@ export function getGuidanceKey(riteId: CountedRiteId, completedRounds: number): 
       return completedRounds === 0 ? 'farewellStart' : 'tawafWalk';
     case 'sai':
       if (isComplete) return 'saiComplete';
-      return getSaiDirection(completedRounds + 1).origin === 'safa'
-        ? 'saiFromSafa'
-        : 'saiFromMarwah';
+      return getSaiDestination(completedRounds + 1) === 'marwah' ? 'saiFromSafa' : 'saiFromMarwah';
   }
 }

@@ -2,13 +2,16 @@ import { defineStrings } from '@/platform/i18n';
 
 export const [useCounterStrings] = defineStrings('round-counter', {
   en: {
-    round: { current: 'Now in round {{number}}', completed: '{{completed}} of 7 rounds done' },
-    length: { current: 'Now on length {{number}}', completed: '{{completed}} of 7 lengths done' },
-    outOfSeven: 'of 7 done',
+    roundsCompleted: '{{completed}} of 7 rounds done',
+    lengthsCompleted: '{{completed}} of 7 lengths done',
     complete: 'All seven are complete',
-    direction: { marwah: 'Safa to Marwah', safa: 'Marwah to Safa' },
+    headingTo: {
+      blackStone: 'Now in round {{number}}',
+      marwah: 'Now: Safa to Marwah',
+      safa: 'Now: Marwah to Safa',
+    },
     tapAt: {
-      blackStone: 'Tap when you are back at the Black Stone',
+      blackStone: 'Tap as each round ends',
       marwah: 'Tap when you reach Marwah',
       safa: 'Tap when you reach Safa',
     },
@@ -38,19 +41,16 @@ export const [useCounterStrings] = defineStrings('round-counter', {
     },
   },
   ms: {
-    round: {
-      current: 'Kini pusingan ke-{{number}}',
-      completed: '{{completed}} daripada 7 pusingan selesai',
-    },
-    length: {
-      current: 'Kini perjalanan ke-{{number}}',
-      completed: '{{completed}} daripada 7 perjalanan selesai',
-    },
-    outOfSeven: 'daripada 7 selesai',
+    roundsCompleted: '{{completed}} daripada 7 pusingan selesai',
+    lengthsCompleted: '{{completed}} daripada 7 perjalanan selesai',
     complete: 'Ketujuh-tujuhnya selesai',
-    direction: { marwah: 'Safa ke Marwah', safa: 'Marwah ke Safa' },
+    headingTo: {
+      blackStone: 'Kini pusingan ke-{{number}}',
+      marwah: 'Kini: Safa ke Marwah',
+      safa: 'Kini: Marwah ke Safa',
+    },
     tapAt: {
-      blackStone: 'Ketik apabila kembali ke Hajar Aswad',
+      blackStone: 'Ketik di akhir pusingan',
       marwah: 'Ketik apabila tiba di Marwah',
       safa: 'Ketik apabila tiba di Safa',
     },
@@ -81,19 +81,16 @@ export const [useCounterStrings] = defineStrings('round-counter', {
     },
   },
   id: {
-    round: {
-      current: 'Sekarang putaran ke-{{number}}',
-      completed: '{{completed}} dari 7 putaran selesai',
-    },
-    length: {
-      current: 'Sekarang lintasan ke-{{number}}',
-      completed: '{{completed}} dari 7 lintasan selesai',
-    },
-    outOfSeven: 'dari 7 selesai',
+    roundsCompleted: '{{completed}} dari 7 putaran selesai',
+    lengthsCompleted: '{{completed}} dari 7 lintasan selesai',
     complete: 'Ketujuhnya sudah selesai',
-    direction: { marwah: 'Safa ke Marwah', safa: 'Marwah ke Safa' },
+    headingTo: {
+      blackStone: 'Kini putaran ke-{{number}}',
+      marwah: 'Kini: Safa ke Marwah',
+      safa: 'Kini: Marwah ke Safa',
+    },
     tapAt: {
-      blackStone: 'Ketuk saat kembali ke Hajar Aswad',
+      blackStone: 'Ketuk di akhir putaran',
       marwah: 'Ketuk saat tiba di Marwah',
       safa: 'Ketuk saat tiba di Safa',
     },

@@ -1,47 +1,108 @@
-import type { ReactNode } from 'react';
-import { Ellipse, G, Path } from 'react-native-svg';
+import { useId, type ComponentType, type ReactNode } from 'react';
+import { Circle, ClipPath, Defs, Ellipse, G, Path } from 'react-native-svg';
 import { art } from '@/ui';
 import { useStrings } from '../strings';
 import { Diagram, Marker } from './diagram';
 
-const DIAGRAM_HEIGHT = 176;
+const MEDALLION_RADIUS = 34;
 
-interface BodyProps {
-  faceAndArmsColor: string;
-  hairColor: string;
-  feetColor: string;
+function Head(): ReactNode {
+  return (
+    <>
+      <Path d="M-26 36Q-24 22 -6 20H6Q24 22 26 36Z" fill={art.domeShade} />
+      <Path d="M-6 10H6V21Q0 28 -6 21Z" fill={art.stone} />
+      <Ellipse cy={-1} rx={16} ry={4.5} fill={art.skin} />
+      <Ellipse cy={-2} rx={13.5} ry={18} fill={art.skin} />
+      <Path d="M-14 -4Q-17 -23 0 -23T14 -4Q11 -14 0 -14T-14 -4Z" fill={art.kiswahShade} />
+    </>
+  );
 }
 
-function Body({ faceAndArmsColor, hairColor, feetColor }: BodyProps): ReactNode {
+interface BodyPartProps {
+  /** Fill of the area to wash or wipe. */
+  color: string;
+}
+
+function Highlight({ path, color }: BodyPartProps & { path: string }): ReactNode {
   return (
-    <G transform="translate(150 0)" strokeLinecap="round" strokeLinejoin="round">
-      <Path d="M-76 174V62Q-76 18 0 1 76 18 76 62V174Z" fill={art.goldLight} opacity={0.12} />
-      <Path
-        d="M-10 146V165L-20 167M10 146V165L20 167"
-        fill="none"
-        stroke={feetColor}
-        strokeWidth={10}
-      />
-      <Path
-        d="M-28 74 -34 86 -55 102M28 74 34 86 55 102"
-        fill="none"
-        stroke={faceAndArmsColor}
-        strokeWidth={10}
-      />
-      <Ellipse cx={-58} cy={104} rx={8} ry={6.5} fill={faceAndArmsColor} />
-      <Ellipse cx={58} cy={104} rx={8} ry={6.5} fill={faceAndArmsColor} />
-      <Path d="M-19 112H19L18 150H2L0 124 -2 150H-18Z" fill={art.marbleShade} />
-      <Path d="M-5 44H5V60H-5Z" fill={art.skin} />
-      <Path
-        d="M-6 53 0 59 6 53Q22 53 27 60L36 73 23 81 19 75 22 120H-22L-19 75 -23 81 -36 73 -27 60Q-22 53 -6 53Z"
-        fill={art.marble}
-      />
-      <Ellipse cy={33} rx={13} ry={16} fill={faceAndArmsColor} />
-      <Path
-        d="M-14 31Q-16 13 0 13T14 31Q10 22 0 22T-14 31Z"
-        fill={hairColor}
-        stroke={art.kiswahShade}
-      />
+    <Path
+      d={path}
+      fill={color}
+      fillOpacity={0.4}
+      stroke={color}
+      strokeWidth={2.4}
+      strokeLinejoin="round"
+    />
+  );
+}
+
+function Face({ color }: BodyPartProps): ReactNode {
+  return (
+    <>
+      <Head />
+      <Highlight color={color} path="M-13.5 -3Q-11 -14 0 -14T13.5 -3Q13 15 0 17 -13 15 -13.5 -3Z" />
+    </>
+  );
+}
+
+function Scalp({ color }: BodyPartProps): ReactNode {
+  return (
+    <>
+      <Head />
+      <Highlight color={color} path="M-15 -5Q-18 -24 0 -24T15 -5Q11 -14 0 -14T-15 -5Z" />
+    </>
+  );
+}
+
+function Forearm({ color }: BodyPartProps): ReactNode {
+  const outline =
+    'M-7 22Q-7 8 -4 -6Q-7 -10 -7 -16V-25Q-5.5 -28 -4 -25V-28Q-2 -31 -0.5 -28V-29Q1.5 -32 3 -29V-27Q5 -29 6 -26V-16L10 -21Q13 -21 12 -18Q9 -10 4 -6Q8 10 7 22Q6 28 0 28T-7 22Z';
+  return (
+    <G transform="rotate(25)">
+      <Path d="M-40 6 0 14V28L-40 22Z" fill={art.skin} />
+      <Path d="M-40 3 -16 8 -19 28 -42 24Z" fill={art.domeShade} />
+      <Path d={outline} fill={art.skin} />
+      <Highlight color={color} path={outline} />
+      <Path d="M-3.5 -25V-17M0 -27V-17M3 -26V-17" stroke={art.goldDeep} strokeWidth={0.6} />
+    </G>
+  );
+}
+
+function Foot({ color }: BodyPartProps): ReactNode {
+  const outline =
+    'M-17 -11H-3Q-3 -1 6 4L21 10Q27 12 25 17H6Q-3 14 -9 17H-16Q-22 16 -20 8Q-16 0 -17 -11Z';
+  return (
+    <>
+      <Path d="M-19 -30H-1L-3 -10H-17Z" fill={art.skin} />
+      <Path d="M-23 -36H3L2 -19H-22Z" fill={art.domeShade} />
+      <Path d={outline} fill={art.skin} />
+      <Highlight color={color} path={outline} />
+      <Path d="M-13 1Q-10 5 -7 1" fill="none" stroke={art.goldDeep} strokeWidth={0.8} />
+    </>
+  );
+}
+
+interface MedallionProps extends BodyPartProps {
+  index: number;
+  x: number;
+  BodyPart: ComponentType<BodyPartProps>;
+}
+
+function Medallion({ index, x, color, BodyPart }: MedallionProps): ReactNode {
+  const clipId = useId();
+  return (
+    <G transform={`translate(${x} 38)`}>
+      <Defs>
+        <ClipPath id={clipId}>
+          <Circle r={MEDALLION_RADIUS} />
+        </ClipPath>
+      </Defs>
+      <Circle r={MEDALLION_RADIUS} fill={art.marble} />
+      <G clipPath={`url(#${clipId})`}>
+        <BodyPart color={color} />
+      </G>
+      <Circle r={MEDALLION_RADIUS} fill="none" stroke={art.gold} strokeWidth={1.5} />
+      <Marker x={0} y={MEDALLION_RADIUS + 6} index={index} />
     </G>
   );
 }
@@ -51,15 +112,13 @@ export function WuduDiagram(): ReactNode {
   return (
     <Diagram
       description={t('diagram.wudu')}
-      height={DIAGRAM_HEIGHT}
+      height={92}
       legend={[t('diagram.face'), t('diagram.arms'), t('diagram.head'), t('diagram.feet')]}
     >
-      <Body faceAndArmsColor={art.water} hairColor={art.water} feetColor={art.water} />
-      <Path d="M50 38H134M50 88H104M167 20H250M178 162H250" stroke={art.gold} />
-      <Marker x={50} y={38} index={0} />
-      <Marker x={50} y={88} index={1} />
-      <Marker x={250} y={20} index={2} />
-      <Marker x={250} y={162} index={3} />
+      <Medallion index={0} x={36} color={art.water} BodyPart={Face} />
+      <Medallion index={1} x={112} color={art.water} BodyPart={Forearm} />
+      <Medallion index={2} x={188} color={art.water} BodyPart={Scalp} />
+      <Medallion index={3} x={264} color={art.water} BodyPart={Foot} />
     </Diagram>
   );
 }
@@ -69,13 +128,11 @@ export function TayammumDiagram(): ReactNode {
   return (
     <Diagram
       description={t('diagram.tayammum')}
-      height={DIAGRAM_HEIGHT}
+      height={92}
       legend={[t('diagram.face'), t('diagram.arms')]}
     >
-      <Body faceAndArmsColor={art.gold} hairColor={art.kiswahShade} feetColor={art.marbleShade} />
-      <Path d="M50 38H134M196 88H250" stroke={art.gold} />
-      <Marker x={50} y={38} index={0} />
-      <Marker x={250} y={88} index={1} />
+      <Medallion index={0} x={100} color={art.gold} BodyPart={Face} />
+      <Medallion index={1} x={200} color={art.gold} BodyPart={Forearm} />
     </Diagram>
   );
 }

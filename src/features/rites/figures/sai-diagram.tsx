@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { art, starPath } from '@/ui';
-import { ROUND_NUMBERS } from '../counter/rounds';
+import { getSaiDestination, ROUND_NUMBERS } from '../counter/rounds';
 import { useStrings } from '../strings';
 import { Diagram, DiagramLabel } from './diagram';
 
@@ -41,7 +41,7 @@ export function SaiDiagram(): ReactNode {
           <Path
             d="M-13 -9H8L17 0 8 9H-13Z"
             fill={art.marble}
-            transform={length % 2 === 1 ? undefined : 'scale(-1 1)'}
+            transform={getSaiDestination(length) === 'marwah' ? undefined : 'scale(-1 1)'}
           />
           <DiagramLabel x={0} y={0} color={art.kiswah}>
             {String(length)}
