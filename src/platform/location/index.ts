@@ -38,5 +38,14 @@ export const deviceLocation: DeviceLocation = {
     );
     return () => subscription.remove();
   },
+  async watchPositionFix(listener) {
+    const subscription = await watchPositionAsync(
+      { accuracy: Accuracy.High, distanceInterval: 0, mayShowUserSettingsDialog: false },
+      ({ coords: { latitude, longitude, accuracy } }) => {
+        if (accuracy !== null) listener({ latitude, longitude, accuracyKm: accuracy / 1000 });
+      },
+    );
+    return () => subscription.remove();
+  },
   openSettings: () => Linking.openSettings(),
 };

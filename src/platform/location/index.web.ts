@@ -17,5 +17,14 @@ export const deviceLocation: DeviceLocation = {
     const watchId = navigator.geolocation.watchPosition((position) => listener(position.coords));
     return () => navigator.geolocation.clearWatch(watchId);
   },
+  async watchPositionFix(listener) {
+    const watchId = navigator.geolocation.watchPosition(
+      ({ coords: { latitude, longitude, accuracy } }) =>
+        listener({ latitude, longitude, accuracyKm: accuracy / 1000 }),
+      null,
+      { enableHighAccuracy: true },
+    );
+    return () => navigator.geolocation.clearWatch(watchId);
+  },
   openSettings: null,
 };

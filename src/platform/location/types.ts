@@ -1,4 +1,5 @@
 import type { Coordinates } from '@marhala/core/prayer';
+import type { PositionFix } from '@marhala/core/qibla';
 
 export interface DeviceLocation {
   /** Never prompts the user. */
@@ -9,6 +10,8 @@ export interface DeviceLocation {
   getCoordinates(): Promise<Coordinates>;
   /** Resolves to a function that removes the listener. */
   watchCoordinates(listener: (coordinates: Coordinates) => void): Promise<() => void>;
+  /** Like `watchCoordinates`, but at GPS accuracy and rate. Use it only on a visible screen. */
+  watchPositionFix(listener: (fix: PositionFix) => void): Promise<() => void>;
   /** Null on a platform that has no settings page for the app. */
   openSettings: (() => Promise<void>) | null;
 }
