@@ -1,1 +1,1 @@
-export {};
+export { QiblaScreen } from './qibla-screen';

@@ -3,7 +3,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Column, Hero, Icon, makeStyles, radius, Row, space, Text, Touchable } from '@/ui';
 import { GuideText } from '../guide-text';
 import { RoundRing } from './round-ring';
-import { getGuidanceKey, getSaiDirection, ROUND_COUNT, type CountedRiteId } from './rounds';
+import { getGuidanceKey, getSaiDestination, ROUND_COUNT, type CountedRiteId } from './rounds';
 import { useCounterStrings } from './strings';
 
 const MIN_RING_SIZE = 104;
