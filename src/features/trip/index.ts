@@ -1,5 +1,5 @@
+export { TripScreen } from './lazy-views';
 export { useCurrentTrip, useTrips } from './store/use-trips';
 export { useTripSync } from './sync/trip-sync';
+export { TripCard } from './trip-card';
 export { TripRequired } from './trip-required';
-export const TripCard = (): null => null;
-export { TripScreen } from './lazy-views';

@@ -1,6 +1,6 @@
 import type { ItineraryItem, Trip } from '@marhala/core/trip';
-import { create, type StoreApi } from 'zustand';
-import { createSavedStore, onClear } from '@/platform/storage';
+import type { StoreApi } from 'zustand';
+import { createSavedStore } from '@/platform/storage';
 import { EMPTY_COLLECTION, type Collection, type Identified } from '../sync/collection';
 
 export interface SavedTrip extends Trip {
@@ -61,12 +61,3 @@ export function listAllStores(): StoreApi<Collection<Identified>>[] {
   const tripIds = Object.keys(tripStore.getState().records);
   return [tripStore, ...tripIds.flatMap((tripId) => Object.values(getChildStores(tripId)))];
 }
-
-/** The trip that the user opened. Not persisted, so that a restart opens the one under way. */
-export const useSelection = create<{ tripId: string | null }>(() => ({ tripId: null }));
-
-export function selectTrip(tripId: string | null): void {
-  useSelection.setState({ tripId });
-}
-
-onClear('account', () => selectTrip(null));

@@ -2,7 +2,8 @@ import { dateIn, HOUR_MS, SAUDI_ZONE, type IsoDate } from '@marhala/core/time';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useNow } from '@/platform/visibility';
-import { tripStore, useSelection, type SavedTrip } from './stores';
+import { useSelection } from './selection';
+import { tripStore, type SavedTrip } from './stores';
 
 export function useSaudiDate(): IsoDate {
   return dateIn(useNow(HOUR_MS), SAUDI_ZONE);
@@ -25,14 +26,14 @@ export function useUnfinishedTrips(): SavedTrip[] {
 
 /** The selected trip if it has not ended, otherwise the one under way or the next. */
 export function useCurrentTrip(): SavedTrip | null {
-  const { tripId } = useSelection();
+  const tripId = useSelection((selection) => selection.tripId);
   const trips = useUnfinishedTrips();
   return trips.find((trip) => trip.id === tripId) ?? trips[0] ?? null;
 }
 
 /** The trip that the Trip tab shows. Unlike `useCurrentTrip`, it can be a past one. */
 export function useDisplayedTrip(): SavedTrip | null {
-  const { tripId } = useSelection();
+  const tripId = useSelection((selection) => selection.tripId);
   const trips = useTrips();
   const currentTrip = useCurrentTrip();
   return trips.find((trip) => trip.id === tripId) ?? currentTrip ?? trips.at(-1) ?? null;

@@ -11,7 +11,6 @@ export const [useCardStrings] = defineStrings('tripCard', {
     daysToGo_one: 'day to go',
     daysToGo_other: 'days to go',
     dayOf: 'Day {{day}} of {{dayCount}}',
-    route: '{{first}}, then {{last}}',
   },
   ms: {
     plan: 'Rancang perjalanan',
@@ -21,7 +20,6 @@ export const [useCardStrings] = defineStrings('tripCard', {
     yourUmrah: 'Umrah anda',
     daysToGo_other: 'hari lagi',
     dayOf: 'Hari {{day}} daripada {{dayCount}}',
-    route: '{{first}}, kemudian {{last}}',
   },
   id: {
     plan: 'Rencanakan perjalanan',
@@ -31,6 +29,5 @@ export const [useCardStrings] = defineStrings('tripCard', {
     yourUmrah: 'Umrah Anda',
     daysToGo_other: 'hari lagi',
     dayOf: 'Hari ke-{{day}} dari {{dayCount}}',
-    route: '{{first}}, lalu {{last}}',
   },
 });

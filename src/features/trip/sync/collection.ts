@@ -145,3 +145,7 @@ export function listPendingIds({ unsent }: Collection<unknown>): string[] {
 export function listRejectedIds({ unsent }: Collection<unknown>): string[] {
   return Object.keys(unsent).filter((id) => unsent[id]?.isRejected);
 }
+
+export function hasUnsentRecords({ unsent }: Collection<unknown>): boolean {
+  return Object.keys(unsent).length > 0;
+}

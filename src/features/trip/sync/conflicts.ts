@@ -7,12 +7,17 @@ export const resolveTripConflict: ConflictResolver<SavedTrip> = ({ local, remote
 
 export const resolveChecklistConflict: ConflictResolver<ChecklistEntry> = ({ local }) => local;
 
+function isUserEdited(item: SavedItem | undefined): boolean {
+  return item?.origin === 'edited' || (item?.origin === 'generated' && item.done);
+}
+
 /** Merges by field, and never lets a regenerated suggestion overwrite a user's edit. */
 export const resolveItemConflict: ConflictResolver<SavedItem> = ({ local, remote, mark }) => {
-  // `origin` changes back to `generated` when the user undoes an edit.
-  const isLocalUserEdit = local?.origin === 'edited' || mark.changedFields.includes('origin');
+  // `origin` and `done` also change when the user undoes an edit or a tick.
+  const isLocalUserEdit =
+    isUserEdited(local) || mark.changedFields.some((field) => ['origin', 'done'].includes(field));
   const isRegenerated = mark.isReplaced || mark.changedFields.includes('plannedAt');
-  if (isRegenerated && !isLocalUserEdit && remote?.origin === 'edited') return remote;
+  if (!isLocalUserEdit && isRegenerated && isUserEdited(remote)) return remote;
   if (isRegenerated || !local || !remote) return local;
   const localChanges = Object.entries(local).filter(([field]) =>
     mark.changedFields.includes(field),

@@ -4,16 +4,14 @@ import { useProfile, warnBeforeSignOut } from '@/features/account';
 import { useOnline } from '@/platform/network';
 import { useAppInFront } from '@/platform/visibility';
 import { getChildStores, listAllStores, tripStore } from '../store/stores';
-import { clearRejections } from './collection';
+import { clearRejections, hasUnsentRecords } from './collection';
 import { startCollectionSync } from './collection-sync';
 import { resolveChecklistConflict, resolveItemConflict, resolveTripConflict } from './conflicts';
 
 /** `isDenied` is true while the saved Profile has no valid Auth session. */
 export const useSyncAccess = create(() => ({ isDenied: false }));
 
-warnBeforeSignOut(() =>
-  listAllStores().some((store) => Object.keys(store.getState().unsent).length > 0),
-);
+warnBeforeSignOut(() => listAllStores().some((store) => hasUnsentRecords(store.getState())));
 
 export function retryRejectedWrites(): void {
   for (const store of listAllStores()) store.setState(clearRejections);

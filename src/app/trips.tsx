@@ -1,0 +1,6 @@
+import { lazyScreen } from '@/ui';
+
+export default lazyScreen(
+  () => import('@/features/trip/screens'),
+  (screens) => screens.TripsScreen,
+);

@@ -1,0 +1,54 @@
+import { planItinerary } from '@marhala/core/planner';
+import type { TripDetails } from '@marhala/core/trip';
+import { randomUUID } from 'expo-crypto';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { currentProfile } from '@/features/account';
+import { haptics } from '@/platform/haptics';
+import { goBack } from '@/ui';
+import { savePlan } from '../store/mutations';
+import { selectTrip } from '../store/selection';
+import { useStrings } from '../strings';
+import { useCardStrings } from '../strings/card';
+import { NO_FLIGHT_DETAILS } from './flight-fields';
+import { TripForm } from './trip-form';
+
+const DEFAULT_DETAILS: TripDetails = {
+  arrival: '',
+  departure: '',
+  meccaNights: 0,
+  medinaNights: 0,
+  firstCity: 'medina',
+  pace: 'standard',
+  travellers: 2,
+  party: 'both',
+  limitedWalking: false,
+  ...NO_FLIGHT_DETAILS,
+};
+
+export function NewTripScreen(): ReactNode {
+  const t = useStrings();
+  const cardStrings = useCardStrings();
+  const { afterSave } = useLocalSearchParams<{ afterSave?: 'back' }>();
+  // Fixed for the life of the form, so that a double tap cannot create two trips.
+  const [tripId] = useState(randomUUID);
+
+  function createTrip(details: TripDetails, releaseLeaveGuard: () => void): void {
+    const trip = { ...details, id: tripId, profileId: currentProfile()?.id ?? null };
+    savePlan(trip, planItinerary(trip));
+    selectTrip(tripId);
+    haptics.success();
+    releaseLeaveGuard();
+    if (afterSave === 'back') goBack('/trip');
+    else router.dismissTo('/trip');
+  }
+
+  return (
+    <TripForm
+      title={cardStrings('plan')}
+      submitLabel={t('form.create')}
+      initialDetails={DEFAULT_DETAILS}
+      onSubmit={createTrip}
+    />
+  );
+}

@@ -1,0 +1,162 @@
+import { formatHijriDate } from '@marhala/core/hijri';
+import type { DayView } from '@marhala/core/planner';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import { haptics } from '@/platform/haptics';
+import { useFormat, useLanguage } from '@/platform/i18n';
+import { Icon, makeStyles, radius, size, space, Text, Touchable } from '@/ui';
+import { OVERVIEW_PAGE, selectPage } from '../store/selection';
+import { useStrings } from '../strings';
+import type { en } from '../strings/en';
+
+const CELL_WIDTH = 60;
+const OVERVIEW_CELL_WIDTH = 72;
+const CELL_GAP = 6;
+const MAX_FONT_SCALE = 1.4;
+
+interface CellProps {
+  pageIndex: number;
+  label: string;
+  width: number;
+  isSelected: boolean;
+  isToday?: boolean;
+  children: ReactNode;
+}
+
+function Cell({ pageIndex, label, width, isSelected, isToday, children }: CellProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="tab"
+      label={label}
+      aria-selected={isSelected}
+      onPress={() => {
+        haptics.select();
+        selectPage(pageIndex);
+      }}
+      style={[styles.cell, { width }, isToday && styles.today, isSelected && styles.selected]}
+    >
+      {children}
+    </Touchable>
+  );
+}
+
+const DayCell = memo(function DayCell({
+  dayView,
+  ...cellProps
+}: { dayView: DayView } & Pick<CellProps, 'width' | 'isSelected' | 'isToday'>): ReactNode {
+  const t = useStrings();
+  const format = useFormat();
+  const language = useLanguage();
+  const { day, date, hijri, city } = dayView;
+  const { isSelected, isToday } = cellProps;
+  const cityColor = city === 'mecca' ? 'gold' : 'accent';
+  const label = [
+    t('dayNumber', { day }),
+    format.date(date, 'full'),
+    formatHijriDate(hijri, language),
+  ];
+  if (isToday) label.push(t('day.today'));
+  return (
+    <Cell {...cellProps} pageIndex={day} label={label.join(', ')}>
+      <Text
+        variant="badge"
+        color={isSelected ? 'onAccent' : 'muted'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {format.date(date, 'weekday')}
+      </Text>
+      <Text variant="title" color={isSelected ? 'onAccent' : 'text'}>
+        {Number(date.slice(-2))}
+      </Text>
+      <Text
+        variant="badge"
+        color={isSelected ? 'onAccent' : cityColor}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {hijri.day} {t(`hijriMonthShort.${hijri.month as keyof typeof en.hijriMonthShort}`)}
+      </Text>
+    </Cell>
+  );
+});
+
+interface DayStripProps {
+  days: DayView[];
+  pageIndex: number;
+  today: number | null;
+}
+
+export function DayStrip({ days, pageIndex, today }: DayStripProps): ReactNode {
+  const t = useStrings();
+  const styles = useStyles();
+  const dimensions = useWindowDimensions();
+  const listRef = useRef<FlatList<DayView>>(null);
+  const [initialIndex] = useState(Math.max(0, pageIndex - 3));
+  const scale = Math.min(Math.max(1, dimensions.fontScale), MAX_FONT_SCALE);
+  const stride = CELL_WIDTH * scale + CELL_GAP;
+  const listWidth =
+    Math.min(dimensions.width, size.column) - OVERVIEW_CELL_WIDTH * scale - space.lg;
+  const isOverview = pageIndex === OVERVIEW_PAGE;
+
+  useEffect(() => {
+    const offset = Math.max(0, (pageIndex - 0.5) * stride - listWidth / 2);
+    listRef.current?.scrollToOffset({ offset });
+  }, [pageIndex, stride, listWidth]);
+
+  return (
+    <View role="tablist" aria-label={t('day.strip')} style={styles.strip}>
+      <Cell
+        pageIndex={OVERVIEW_PAGE}
+        label={t('overview.title')}
+        width={OVERVIEW_CELL_WIDTH * scale}
+        isSelected={isOverview}
+      >
+        <Icon name="map-outline" size={26} color={isOverview ? 'onAccent' : 'accent'} />
+        <Text
+          variant="badge"
+          color={isOverview ? 'onAccent' : 'text'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {t('overview.title')}
+        </Text>
+      </Cell>
+      <FlatList
+        ref={listRef}
+        horizontal
+        data={days}
+        keyExtractor={({ date }) => date}
+        getItemLayout={(_, index) => ({ index, length: stride, offset: stride * index })}
+        initialScrollIndex={Math.min(initialIndex, days.length - 1)}
+        initialNumToRender={8}
+        windowSize={5}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.list}
+        renderItem={({ item }) => (
+          <DayCell
+            dayView={item}
+            width={CELL_WIDTH * scale}
+            isSelected={item.day === pageIndex}
+            isToday={item.day === today}
+          />
+        )}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ color }) => ({
+  strip: { flexDirection: 'row', paddingStart: space.lg, paddingBottom: space.sm },
+  list: { paddingEnd: space.lg - CELL_GAP },
+  cell: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginEnd: CELL_GAP,
+    paddingVertical: CELL_GAP,
+    borderRadius: radius.md + space.xs,
+    borderWidth: 1.5,
+    borderColor: color.line,
+    backgroundColor: color.card,
+  },
+  today: { borderColor: color.accent },
+  selected: { borderColor: color.accent, backgroundColor: color.accent },
+}));

@@ -1,0 +1,110 @@
+import type { PrayerEntry, TravelEntry } from '@marhala/core/planner';
+import { getTravelText } from '@marhala/core/trip-text';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useCommon, useLanguage } from '@/platform/i18n';
+import { Icon, makeStyles, radius, space, Text } from '@/ui';
+import { useStrings } from '../strings';
+
+export const MARKER_SIZE = 36;
+const SMALL_MARKER_SIZE = 24;
+/** From the top of a row to the centre of its marker. */
+const MARKER_CENTER = space.xs + MARKER_SIZE / 2;
+
+export interface RowPosition {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+interface TimelineRowProps extends RowPosition {
+  marker: ReactNode;
+  children: ReactNode;
+}
+
+export function TimelineRow({ marker, isFirst, isLast, children }: TimelineRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="listitem" style={styles.row}>
+      <View style={[styles.line, isFirst && styles.firstLine, isLast && styles.lastLine]} />
+      {marker}
+      {children}
+    </View>
+  );
+}
+
+export function PrayerRow({ entry, ...position }: RowPosition & { entry: PrayerEntry }): ReactNode {
+  const common = useCommon();
+  const styles = useStyles();
+  const marker = (
+    <View style={styles.smallMarker}>
+      <Icon name="octagram" size={20} color="trim" />
+    </View>
+  );
+  return (
+    <TimelineRow {...position} marker={marker}>
+      <View accessible style={styles.text}>
+        <Text variant="bodyStrong" color="gold" tabular>
+          {entry.time}
+        </Text>
+        <Text variant="bodyStrong" color="gold">
+          {common(`prayer.${entry.prayer}`)}
+        </Text>
+        <View style={styles.divider} />
+      </View>
+    </TimelineRow>
+  );
+}
+
+export function TravelRow({ entry, ...position }: RowPosition & { entry: TravelEntry }): ReactNode {
+  const t = useStrings();
+  const travel = getTravelText(entry, useLanguage());
+  const styles = useStyles();
+  const marker = (
+    <View style={styles.smallMarker}>
+      <Icon name={entry.mode} size={18} color="muted" />
+    </View>
+  );
+  return (
+    <TimelineRow {...position} marker={marker}>
+      <View accessible style={styles.text}>
+        <Text variant="detail" color="muted" tabular>
+          {entry.time}
+        </Text>
+        <Text variant="detail" color="muted" grow>
+          {entry.isReturn ? t('day.returnTravel', { travel }) : travel}
+        </Text>
+      </View>
+    </TimelineRow>
+  );
+}
+
+const useStyles = makeStyles(({ color }) => ({
+  row: { flexDirection: 'row', gap: space.sm, paddingVertical: space.xs },
+  line: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    start: MARKER_SIZE / 2 - 1,
+    width: 2,
+    backgroundColor: color.line,
+  },
+  firstLine: { top: MARKER_CENTER },
+  lastLine: { height: MARKER_CENTER },
+  smallMarker: {
+    width: SMALL_MARKER_SIZE,
+    height: SMALL_MARKER_SIZE,
+    margin: (MARKER_SIZE - SMALL_MARKER_SIZE) / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: color.page,
+  },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingStart: space.md + space.xxs,
+  },
+  divider: { flex: 1, height: 1, backgroundColor: color.trim, opacity: 0.35 },
+}));
