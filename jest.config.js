@@ -11,6 +11,8 @@ function onPhone(platform) {
     ...preset,
     displayName: platform,
     testMatch: ['<rootDir>/{src,test/phone}/**/*.test.{ts,tsx}'],
+    // `name.android.test.ts` and `name.ios.test.ts` run only under their own platform.
+    testPathIgnorePatterns: ['/node_modules/', `\\.(?!${platform})(ios|android)\\.test\\.`],
     modulePathIgnorePatterns: inNode.modulePathIgnorePatterns,
     transform: { ...preset.transform, '\\.txt$': '<rootDir>/test/support/text-asset-transform.js' },
     resolver: 'react-native-worklets/jest/resolver.js',

@@ -1,2 +1,2 @@
-export function registerWidgets(): void {}
-export function useWidgetSync(): void {}
+export { useWidgetSync } from './use-widget-sync';
+export { registerWidgets } from './widget-host';

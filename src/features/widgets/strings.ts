@@ -1,0 +1,43 @@
+import { defineStrings } from '@/platform/i18n';
+
+export const [, getStrings] = defineStrings('widgets', {
+  en: {
+    nextPrayer: 'Next prayer',
+    choosePlace: 'Choose your city',
+    choosePlaceHelp: 'Tap to see prayer times.',
+    expired: 'Open Marhala',
+    expiredHelp: 'Tap to update prayer times.',
+    lastRead: 'Last read',
+    startReading: 'Start reading',
+    continueReading: 'Continue reading',
+    ayah: 'Ayah',
+    juz: 'Juz',
+    page: 'Page',
+  },
+  ms: {
+    nextPrayer: 'Solat seterusnya',
+    choosePlace: 'Pilih bandar anda',
+    choosePlaceHelp: 'Ketik untuk melihat waktu solat.',
+    expired: 'Buka Marhala',
+    expiredHelp: 'Ketik untuk kemas kini waktu solat.',
+    lastRead: 'Bacaan terakhir',
+    startReading: 'Mula membaca',
+    continueReading: 'Sambung bacaan',
+    ayah: 'Ayat',
+    juz: 'Juzuk',
+    page: 'Halaman',
+  },
+  id: {
+    nextPrayer: 'Salat berikutnya',
+    choosePlace: 'Pilih kota Anda',
+    choosePlaceHelp: 'Ketuk untuk melihat jadwal salat.',
+    expired: 'Buka Marhala',
+    expiredHelp: 'Ketuk untuk perbarui jadwal salat.',
+    lastRead: 'Terakhir dibaca',
+    startReading: 'Mulai membaca',
+    continueReading: 'Lanjutkan membaca',
+    ayah: 'Ayat',
+    juz: 'Juz',
+    page: 'Halaman',
+  },
+});
