@@ -3,6 +3,7 @@ import {
   Animated,
   KeyboardAvoidingView,
   Modal,
+  Platform,
   StyleSheet,
   View,
   type StyleProp,
@@ -40,6 +41,7 @@ export function Overlay({ label, place, onClose, style, children }: OverlayProps
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const layer = useId();
+  const isCovered = useLayers(({ open }) => open.includes(layer) && open.at(-1) !== layer);
   const [translateY] = useState(() => new Animated.Value(space.xxxl));
 
   useEffect(() => openLayer(layer), [layer]);
@@ -55,6 +57,8 @@ export function Overlay({ label, place, onClose, style, children }: OverlayProps
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      // iOS and Android hide a covered modal from screen readers by themselves.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onClose}
     >
       <View
