@@ -1,5 +1,5 @@
 export { NextPrayerHero } from './hero/next-prayer-hero';
-export { getPrayerName, useMethodSummary, useTodayLine } from './labels';
+export { getPrayerName, TIME_ICONS, useMethodSummary, useTodayLine } from './labels';
 export { pickPlace } from './place/place-picker';
 export { PlaceRequired } from './place/place-required';
 export { getPlace, usePlace } from './place/place-store';
