@@ -88,6 +88,10 @@ export function isOpenBooking({ status }: Booking): boolean {
   return OPEN_BOOKING_STATUSES.includes(status);
 }
 
+export function isCancelledOrDeclined({ status }: Booking): boolean {
+  return status === 'cancelled' || status === 'declined';
+}
+
 export function calculatePrice(
   { dailyRateCents, currency }: Pick<Mutawwif, 'dailyRateCents' | 'currency'>,
   dates: DateRange,

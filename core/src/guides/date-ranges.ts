@@ -82,10 +82,11 @@ export function applyAvailability(
 }
 
 /**
- * Range selection by two taps. A tap extends a one-day `selection` to `date`, clears it if it is
- * the same day, and otherwise starts a new one-day selection.
+ * Returns the selection after a tap on `date`. A range is selected by tapping its two ends, or
+ * each of its days in order. Tapping a one-day `selection` again clears it.
  */
 export function extendSelection(selection: DateRange | null, date: IsoDate): DateRange | null {
+  if (selection && date === addDays(selection.end, 1)) return { ...selection, end: date };
   if (!selection || selection.start !== selection.end) return { start: date, end: date };
   if (date === selection.start) return null;
   return date < selection.start

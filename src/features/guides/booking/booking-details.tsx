@@ -2,6 +2,7 @@ import { isAwaitingPayment } from '@marhala/core/checkout';
 import {
   getBookingDates,
   isCancellable,
+  isCancelledOrDeclined,
   isDepositPayable,
   type Booking,
   type BookingActor,
@@ -10,6 +11,7 @@ import { MINUTE_MS } from '@marhala/core/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PaymentPanel } from '@/features/checkout';
+import { PushOptIn } from '@/features/push';
 import { useFormat } from '@/platform/i18n';
 import { useNow } from '@/platform/visibility';
 import { Banner, Card, Divider, Fact, GroupedList, ListRow, Row, Section, Text } from '@/ui';
@@ -65,14 +67,17 @@ export function BookingDetails({
   const isPilgrim = actor === 'pilgrim';
   const isDepositForfeited = status === 'cancelled' && booking.paymentStatus === 'paid';
   const isPayable = isDepositPayable(booking, now);
+  const hasDepositPanel = isPilgrim && (isPayable || !isAwaitingPayment(booking));
+  const isConfirmed = status === 'paid' || status === 'completed';
   const depositPanel = (
     <PaymentPanel
       collection="bookings"
       order={booking}
       amountCents={booking.depositCents}
-      description={t('booking.depositFor', {
-        dates: format.dateRange(booking.startDate, booking.endDate),
-      })}
+      description={t('booking.deposit')}
+      lines={[
+        { label: t('price.dates'), value: format.dateRange(booking.startDate, booking.endDate) },
+      ]}
       isPayable={isPayable}
     />
   );
@@ -83,8 +88,9 @@ export function BookingDetails({
       {status === 'accepted' && payBy !== null && (
         <DepositDeadline payBy={payBy} actor={actor} now={now} />
       )}
-      {isPilgrim && isPayable && depositPanel}
       {isDepositForfeited && <Banner tone="warning" message={t('cancel.forfeited')} />}
+      {hasDepositPanel && !isConfirmed && depositPanel}
+      {isPilgrim && status === 'requested' && <PushOptIn />}
       {guidePhone && actor !== 'guide' ? (
         <ContactCard label={t('contact.guide')} phone={guidePhone} />
       ) : null}
@@ -100,9 +106,11 @@ export function BookingDetails({
         <Card>
           <PilgrimDetails booking={booking} />
         </Card>
-        <PriceCard dates={getBookingDates(booking)} price={booking} />
+        {!isCancelledOrDeclined(booking) && (
+          <PriceCard dates={getBookingDates(booking)} price={booking} />
+        )}
       </Section>
-      {isPilgrim && !isPayable && !isAwaitingPayment(booking) && depositPanel}
+      {hasDepositPanel && isConfirmed && depositPanel}
       {actor !== 'guide' && mutawwifId !== null && (
         <GroupedList>
           <ListRow

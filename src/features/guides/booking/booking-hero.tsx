@@ -1,4 +1,10 @@
-import { countDays, getBookingDates, type Booking, type BookingActor } from '@marhala/core/guides';
+import {
+  countDays,
+  getBookingDates,
+  isCancelledOrDeclined,
+  type Booking,
+  type BookingActor,
+} from '@marhala/core/guides';
 import type { ReactNode } from 'react';
 import { useFormat } from '@/platform/i18n';
 import { Badge, Column, Hero, Row, Text } from '@/ui';
@@ -24,7 +30,7 @@ export function BookingHero({
   const dayCount = t('availability.dayCount', { count: countDays(getBookingDates(booking)) });
   const partySize = t('booking.partySize', { count: booking.partySize });
   return (
-    <Hero gradient={status === 'cancelled' || status === 'declined' ? 'amber' : 'hero'}>
+    <Hero gradient={isCancelledOrDeclined(booking) ? 'amber' : 'hero'}>
       <Badge
         tone="glass"
         icon={STATUS_APPEARANCE[status].icon}

@@ -1,6 +1,7 @@
 import type { Profile } from '@marhala/core/account';
 import {
   getBookingActor,
+  isCancelledOrDeclined,
   isReviewable,
   type Booking,
   type BookingActor,
@@ -28,10 +29,10 @@ function SignedInBooking({
   const [isReviewOpen, setIsReviewOpen] = useState(false);
 
   function renderMainAction(booking: Booking, actor: BookingActor): ReactNode {
-    const { status } = booking;
-    if (actor === 'guide' && status === 'requested') return <RequestActions booking={booking} />;
+    if (actor === 'guide' && booking.status === 'requested')
+      return <RequestActions booking={booking} />;
     if (actor !== 'pilgrim') return null;
-    if (status === 'declined' || status === 'cancelled') {
+    if (isCancelledOrDeclined(booking)) {
       return <Button label={t('booking.findGuide')} onPress={() => router.dismissTo('/guides')} />;
     }
     if (isReviewable(booking)) {

@@ -7,11 +7,15 @@ import { useStrings } from '../strings';
 export function BookingTimeline({ booking }: { booking: Booking }): ReactNode {
   const t = useStrings();
   const format = useFormat();
-  const { status, cancelReason, closedAt } = booking;
+  const { status, cancelReason, acceptedAt, confirmedAt, closedAt } = booking;
   const milestones = [
     { title: t('step.requested'), reachedAt: booking.createdAt },
-    { title: t('step.accepted'), reachedAt: booking.acceptedAt, hint: t('step.awaitingResponse') },
-    { title: t('step.paid'), reachedAt: booking.confirmedAt, hint: t('step.paidHelp') },
+    { title: t(acceptedAt ? 'step.accepted' : 'step.awaitingResponse'), reachedAt: acceptedAt },
+    {
+      title: t(confirmedAt ? 'step.paid' : 'step.awaitingDeposit'),
+      reachedAt: confirmedAt,
+      hint: t('step.paidHelp'),
+    },
     {
       title: t('step.completed'),
       reachedAt: status === 'completed' ? closedAt : null,

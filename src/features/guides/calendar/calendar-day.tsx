@@ -13,6 +13,33 @@ const TEXT_COLORS: Record<DayState, Color> = {
   booked: 'gold',
 };
 
+interface DayMarkerProps {
+  dayOfMonth: number;
+  state: DayState;
+  selected?: boolean;
+  /** The smaller size for a legend. */
+  compact?: boolean;
+}
+
+export function DayMarker({ dayOfMonth, state, selected, compact }: DayMarkerProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      aria-hidden
+      style={[styles.marker, compact && styles.compact, styles[state], selected && styles.selected]}
+    >
+      <Text
+        variant={state === 'unavailable' ? 'body' : 'bodyStrong'}
+        color={selected ? 'onAccent' : TEXT_COLORS[state]}
+        maxFontSizeMultiplier={1.4}
+        style={state === 'unavailable' && !selected && styles.strikethrough}
+      >
+        {dayOfMonth}
+      </Text>
+    </View>
+  );
+}
+
 interface CalendarDayProps {
   date: IsoDate;
   label: string;
@@ -40,49 +67,25 @@ export function CalendarDay({
       onPress={onPress}
       style={styles.cell}
     >
-      <View style={[styles.marker, styles[state], selected && styles.selected]}>
-        <Text
-          variant={state === 'unavailable' ? 'body' : 'bodyStrong'}
-          color={selected ? 'onAccent' : TEXT_COLORS[state]}
-          maxFontSizeMultiplier={1.4}
-        >
-          {Number(date.slice(8))}
-        </Text>
-      </View>
+      <DayMarker dayOfMonth={Number(date.slice(8))} state={state} selected={selected} />
     </Touchable>
   );
-}
-
-export function DayStateSwatch({ state }: { state: DayState }): ReactNode {
-  const styles = useStyles();
-  return <View style={[styles.swatch, styles[state]]} />;
 }
 
 const useStyles = makeStyles(({ color, tint }) => ({
   cell: { flex: 1 },
   marker: {
-    minHeight: size.touch - space.xxs,
+    minHeight: size.touch,
     margin: space.xxs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.md,
   },
-  swatch: {
-    width: space.lg + space.xxs,
-    height: space.lg + space.xxs,
-    borderRadius: radius.sm,
-    borderWidth: 1,
-    borderColor: color.line,
-  },
+  compact: { minHeight: space.xxl, minWidth: space.xxl, margin: 0, borderRadius: radius.sm },
   plain: {},
   unavailable: {},
-  // The states differ by border and shape as well as by colour.
-  free: { backgroundColor: tint.accent, borderWidth: 1, borderColor: color.accent },
-  booked: {
-    backgroundColor: tint.gold,
-    borderWidth: 2,
-    borderColor: color.gold,
-    borderRadius: radius.pill,
-  },
+  free: { backgroundColor: tint.accent },
+  booked: { backgroundColor: tint.gold, borderWidth: 2, borderColor: color.gold },
   selected: { backgroundColor: color.accent },
+  strikethrough: { textDecorationLine: 'line-through' },
 }));

@@ -7,10 +7,11 @@ import { haptics } from '@/platform/haptics';
 import { useFormat } from '@/platform/i18n';
 import { Card, IconButton, Row, size, space, Text } from '@/ui';
 import { useStrings } from '../strings';
-import { CalendarDay, DayStateSwatch, type DayState } from './calendar-day';
+import { CalendarDay, DayMarker, type DayState } from './calendar-day';
 import { useBookingWindow } from './use-booking-window';
 
 const DAYS_PER_WEEK = 7;
+const LEGEND_DAY_OF_MONTH = 15;
 
 /** The month that is `monthOffset` months after the month of `date`. */
 function getMonthRange(date: IsoDate, monthOffset = 0): DateRange {
@@ -126,8 +127,8 @@ export function RangeCalendar({
       {legendStates && (
         <Row gap="lg" justify="center" wrap style={styles.legend}>
           {legendStates.map((state) => (
-            <Row key={state} gap="sm">
-              <DayStateSwatch state={state} />
+            <Row key={state} gap="xs">
+              <DayMarker compact dayOfMonth={LEGEND_DAY_OF_MONTH} state={state} />
               <Text variant="detail" color="muted">
                 {t(`calendar.${state}`)}
               </Text>

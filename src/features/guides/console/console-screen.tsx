@@ -2,6 +2,7 @@ import { findNextFreeDate, type Booking, type Mutawwif } from '@marhala/core/gui
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { LiveContent, RoleOnly } from '@/features/account';
+import { PushOptIn } from '@/features/push';
 import { Banner, GroupedList, ListRow, Screen, Section } from '@/ui';
 import { BookingRow } from '../booking-row';
 import { useBookingWindow } from '../calendar/use-booking-window';
@@ -96,6 +97,7 @@ function GuideOverview({ guide }: { guide: Mutawwif }): ReactNode {
       <LiveContent live={bookings}>
         {(rows) => <BookingSections guide={guide} bookings={rows} />}
       </LiveContent>
+      <PushOptIn />
       <ConsoleLinks guideId={guide.id} />
     </>
   );

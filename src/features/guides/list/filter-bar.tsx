@@ -7,8 +7,10 @@ import {
   type GuideSortOrder,
 } from '@marhala/core/guides';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/platform/i18n';
 import { Button, Chip, ChoiceSheet, Row, type IconName, type Option } from '@/ui';
+import { formatRate } from '../format-rate';
 import { useStrings } from '../strings';
 import { DateFilterSheet } from './date-filter-sheet';
 
@@ -36,7 +38,7 @@ function FilterChip<Value>({
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
   return (
-    <>
+    <View style={styles.chipCell}>
       <Chip
         role="button"
         icon={icon}
@@ -53,7 +55,7 @@ function FilterChip<Value>({
           onClose={() => setIsOpen(false)}
         />
       )}
-    </>
+    </View>
   );
 }
 
@@ -70,13 +72,15 @@ export function FilterBar({ filter, tripDates, onChange }: FilterBarProps): Reac
   const { dates } = filter;
   return (
     <Row gap="sm" wrap>
-      <Chip
-        role="button"
-        icon="calendar-range"
-        label={dates ? format.dateRange(dates.start, dates.end) : t('filter.dates')}
-        selected={dates !== null}
-        onPress={() => setIsDateSheetOpen(true)}
-      />
+      <View style={styles.chipCell}>
+        <Chip
+          role="button"
+          icon="calendar-range"
+          label={dates ? format.dateRange(dates.start, dates.end) : t('filter.dates')}
+          selected={dates !== null}
+          onPress={() => setIsDateSheetOpen(true)}
+        />
+      </View>
       <FilterChip
         label={t('filter.language')}
         anyLabel={t('filter.anyLanguage')}
@@ -102,7 +106,7 @@ export function FilterBar({ filter, tripDates, onChange }: FilterBarProps): Reac
         icon="cash"
         options={MAX_RATE_OPTIONS_CENTS.map((value) => ({
           value,
-          label: t('filter.maxPrice', { amount: format.money(value, GUIDE_CURRENCY) }),
+          label: t('filter.maxPrice', { amount: formatRate(format, value, GUIDE_CURRENCY) }),
         }))}
         value={filter.maxDailyRateCents}
         onChange={(maxDailyRateCents) => onChange({ maxDailyRateCents })}
@@ -149,3 +153,5 @@ export function SortButton({ sortOrder, onChange }: SortButtonProps): ReactNode 
     </>
   );
 }
+
+const styles = StyleSheet.create({ chipCell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' } });

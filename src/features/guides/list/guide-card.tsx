@@ -3,6 +3,7 @@ import type { IsoDate } from '@marhala/core/time';
 import { memo, type ReactNode } from 'react';
 import { useFormat } from '@/platform/i18n';
 import { Avatar, Badge, Card, Column, Divider, Icon, Row, Text } from '@/ui';
+import { formatRate } from '../format-rate';
 import { useStrings } from '../strings';
 
 /** Avatar, name, rating and languages. */
@@ -67,7 +68,7 @@ export const GuideCard = memo(function GuideCard({
           {describeAvailability()}
         </Text>
         <Text variant="heading">
-          {format.money(guide.dailyRateCents, guide.currency)}
+          {formatRate(format, guide.dailyRateCents, guide.currency)}
           <Text variant="detail" color="muted">{` ${t('guide.perDay')}`}</Text>
         </Text>
       </Row>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useFormat } from '@/platform/i18n';
 import { Badge, Column, Hero, Icon, makeStyles, radius, Row, space, Text } from '@/ui';
 import { HeroAvatar } from '../hero-avatar';
+import { formatRate } from '../format-rate';
 import { useStrings } from '../strings';
 
 export function GuideHero({ guide }: { guide: Mutawwif }): ReactNode {
@@ -39,7 +40,7 @@ export function GuideHero({ guide }: { guide: Mutawwif }): ReactNode {
         </Column>
         <Column gap={0} style={styles.statistic}>
           <Text variant="title" color="onHero">
-            {format.money(guide.dailyRateCents, guide.currency)}
+            {formatRate(format, guide.dailyRateCents, guide.currency)}
           </Text>
           <Text variant="detail" color="onHeroSoft">
             {t('guide.perDay')}
