@@ -11,9 +11,9 @@ import {
   createGuide,
   getDates,
   moveBookingIntoPast,
-  readDocument,
   readHeldDays,
 } from '../support/bookings';
+import { readDocument } from '../support/giving';
 import { declineOrder, sendPaymentNotice } from '../support/payments';
 
 let pilgrim, guide;
@@ -183,8 +183,8 @@ describe('sweepBookings', () => {
     expect(await readBooking(bookingId)).toMatchObject(expectedFields);
   });
 
-  // The sweep's delay varies so that the races cover different interleavings.
-  const SWEEP_DELAYS_MS = Array.from({ length: 20 }, (_, index) => (index - 15) * 10);
+  // Each delay gives a different interleaving. A negative one delays the payment instead.
+  const SWEEP_DELAYS_MS = Array.from({ length: 20 }, (_, index) => (index - 10) * 10);
 
   test.each(SWEEP_DELAYS_MS)(
     'expiry racing a payment (offset %i ms) holds no day twice and loses no money',

@@ -13,9 +13,9 @@ import {
   getDate,
   getDates,
   moveBookingIntoPast,
-  readDocument,
   readHeldDays,
 } from '../support/bookings';
+import { readDocument } from '../support/giving';
 
 let pilgrim, guide;
 beforeEach(async () => {

@@ -3,13 +3,8 @@ import { deleteAccount } from '@marhala/core/account';
 import { reviewBooking, setGuideVerified } from '@marhala/core/guides';
 import { setRole } from '@marhala/core/staff';
 import { deleteUserData } from '@marhala/functions/bookings/delete-user-data';
-import {
-  createBooking,
-  createGuide,
-  getDates,
-  readDocument,
-  readHeldDays,
-} from '../support/bookings';
+import { createBooking, createGuide, getDates, readHeldDays } from '../support/bookings';
+import { readDocument } from '../support/giving';
 
 let pilgrim, guide, staff;
 beforeEach(async () => {

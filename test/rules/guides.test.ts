@@ -66,9 +66,14 @@ describe('guide profiles', () => {
       languages: [...GUIDE_LANGUAGES],
       dailyRateCents: DAILY_RATE_RANGE.maxCents,
     };
-    expect(await listAllowedUsers(users, (db) => db.doc(guidePath).update(changes))).toEqual([
-      'guide',
-    ]);
+    const guide = await createGuide({ awaitingReview: true });
+    const editProfile = (db) => db.doc(`mutawwifs/${guide.uid}`).update(changes);
+    expect(await listAllowedUsers({ ...users, guide }, editProfile)).toEqual(['guide']);
+  });
+
+  test('a verified guide can change their rate', async () => {
+    const editRate = (db) => db.doc(guidePath).update({ dailyRateCents: 31_000 });
+    expect(await listAllowedUsers(users, editRate)).toEqual(['guide']);
   });
 
   test('a guide cannot verify their own profile', async () => {

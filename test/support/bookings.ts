@@ -3,6 +3,7 @@ import { acceptBooking, getSaudiDate, requestBooking } from '@marhala/core/guide
 import { addDays } from '@marhala/core/time';
 import { sweepBookings } from '@marhala/functions/bookings/sweep';
 import { SAMPLE_PILGRIM_PHONE, seedGuide } from '../../dev/seed/guides';
+import { readDocument } from './giving';
 import { payOrder } from './payments';
 
 export const DAILY_RATE_CENTS = 30_000;
@@ -72,10 +73,6 @@ export async function createBooking(pilgrim, guide, status = 'requested', inputO
   await moveBookingIntoPast(bookingId);
   await sweepBookings(Date.now());
   return bookingId;
-}
-
-export async function readDocument(path) {
-  return (await db.doc(path).get()).data();
 }
 
 /** Maps each date that a booking holds in the guide's Availability to that booking's id. */

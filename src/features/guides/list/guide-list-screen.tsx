@@ -4,10 +4,9 @@ import {
   type GuideSortOrder,
   type Mutawwif,
 } from '@marhala/core/guides';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { memo, useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { LiveContent } from '@/features/account';
 import { Column, Hero, Kaaba, Row, Screen, Section, Skeleton, space, StateView, Text } from '@/ui';
 import { useBookingWindow } from '../calendar/use-booking-window';
@@ -100,9 +99,12 @@ export function GuideListScreen(): ReactNode {
 
   return (
     <Screen title={t('title')} scroll={false}>
-      <FlashList
+      <FlatList
         data={matchingGuides}
-        keyExtractor={(guide) => guide.id}
+        // Cards hold no state, so index keys let a filter change reuse the mounted rows.
+        keyExtractor={(_guide, index) => String(index)}
+        initialNumToRender={4}
+        windowSize={3}
         renderItem={({ item }) => (
           <GuideCard
             guide={item}
@@ -111,8 +113,6 @@ export function GuideListScreen(): ReactNode {
             onOpen={openGuide}
           />
         )}
-        // Otherwise a new sort order scrolls to wherever the first visible guide moved.
-        maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={CardSeparator}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
