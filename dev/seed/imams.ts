@@ -21,6 +21,8 @@ const SAMPLE_NAMES: Record<Mosque, { imams: string[]; muezzins: string[] }> = {
   },
 };
 
+const ROTATION_DAYS = 5;
+
 function getSampleName(names: string[], index: number): string {
   return `${names[index % names.length]} (sample)`;
 }
@@ -33,7 +35,9 @@ export async function seedImams(now: number): Promise<void> {
   for (const mosque of MOSQUES) {
     const { imams, muezzins } = SAMPLE_NAMES[mosque];
     const slots = dates.flatMap((date) => listMosquePrayers(mosque, date, []));
-    slots.forEach(({ date, prayer }, index) => {
+    for (const { date, prayer } of slots) {
+      const index =
+        SCHEDULE_PRAYERS.indexOf(prayer) + Math.floor(dates.indexOf(date) / ROTATION_DAYS);
       const hasReserve = prayer === 'fajr' || prayer === 'jumuah';
       const fields: Omit<ImamSchedule, 'id'> = {
         mosque,
@@ -44,7 +48,7 @@ export async function seedImams(now: number): Promise<void> {
         muezzinName: getSampleName(muezzins, index),
       };
       batch.set(db.collection(SCHEDULES_COLLECTION).doc(getScheduleId(mosque, fields)), fields);
-    });
+    }
   }
   await batch.commit();
 }

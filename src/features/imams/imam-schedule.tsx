@@ -2,7 +2,7 @@ import { MOSQUE_BY_CITY, type Mosque } from '@marhala/core/mosques';
 import type { HolyCity } from '@marhala/core/prayer';
 import type { IsoDate } from '@marhala/core/time';
 import { router } from 'expo-router';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button, Section } from '@/ui';
 import { DayHeading } from './day-heading';
 import { DaySchedule } from './day-schedule';
@@ -20,7 +20,7 @@ interface ImamScheduleProps {
 }
 
 /** The Prayer screen's section: one day's imams, with a link to the week. */
-export const ImamSchedule = memo(function ImamSchedule({
+export function ImamSchedule({
   city = 'mecca',
   date: requestedDate,
   viewerTimeZone,
@@ -50,4 +50,4 @@ export const ImamSchedule = memo(function ImamSchedule({
       />
     </Section>
   );
-});
+}

@@ -1,57 +1,17 @@
-import { formatHijriDate, toHijriDate } from '@marhala/core/hijri';
 import { getWeekStart, groupWeekByImam, type ImamWeek } from '@marhala/core/imams';
-import { isMosque, type Mosque } from '@marhala/core/mosques';
-import { isIsoDate, type IsoDate } from '@marhala/core/time';
+import { isMosque } from '@marhala/core/mosques';
+import { isIsoDate } from '@marhala/core/time';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useCommon, useFormat, useLanguage } from '@/platform/i18n';
-import {
-  Column,
-  GreenDome,
-  GroupedList,
-  Hero,
-  Kaaba,
-  ListRow,
-  Row,
-  Screen,
-  Section,
-  Text,
-} from '@/ui';
+import { useCommon, useFormat } from '@/platform/i18n';
+import { Column, GroupedList, ListRow, Screen, Section } from '@/ui';
 import { DayHeading } from './day-heading';
 import { DaySchedule } from './day-schedule';
 import { MosqueSegments } from './mosque-segments';
+import { NextImamHero } from './next-imam-hero';
 import { useStrings } from './strings';
 import { useMosqueToday, useSchedulesByMosque } from './use-schedule';
 import { WeekPicker } from './week-picker';
-
-const MOSQUE_DETAILS = {
-  masjid_al_haram: { city: 'mecca', Landmark: Kaaba },
-  masjid_nabawi: { city: 'medina', Landmark: GreenDome },
-} as const;
-
-function MosqueHero({ mosque, date }: { mosque: Mosque; date: IsoDate }): ReactNode {
-  const common = useCommon();
-  const language = useLanguage();
-  const { city, Landmark } = MOSQUE_DETAILS[mosque];
-  return (
-    <Hero>
-      <Row>
-        <Column gap="xxs" grow>
-          <Text variant="eyebrow" color="heroGold">
-            {common(`city.${city}`)}
-          </Text>
-          <Text variant="title" color="onHero">
-            {common(`mosque.${mosque}`)}
-          </Text>
-          <Text variant="detail" color="onHeroSoft">
-            {formatHijriDate(toHijriDate(date), language)}
-          </Text>
-        </Column>
-        <Landmark size={72} />
-      </Row>
-    </Hero>
-  );
-}
 
 function ImamWeekRow({ imamName, prayers }: ImamWeek): ReactNode {
   const common = useCommon();
@@ -76,7 +36,7 @@ export function ImamsScreen(): ReactNode {
   return (
     <Screen title={t('title')} parent="/prayer" onRefresh={schedule.refresh}>
       <Column>
-        <MosqueHero mosque={mosque} date={date} />
+        <NextImamHero mosque={mosque} />
         <MosqueSegments value={mosque} onChange={setMosque} />
       </Column>
       <WeekPicker value={date} today={today} onChange={setSelectedDate} />

@@ -35,25 +35,35 @@ function createWeeksQuery(
   };
 }
 
+/** The last date in a copy that was saved on `savedDate`. */
+function getLastSavedDate(savedDate: IsoDate): IsoDate {
+  return getWeekEnd(addWeeks(getWeekStart(savedDate), 1));
+}
+
 /**
  * Live entries that cover at least the week of `date`. The current and next week are saved under
  * one key per mosque, so the saved copy is still found after the week changes offline.
  */
 function useSchedule(mosque: Mosque | null, date: IsoDate): Live<ImamSchedule[]> {
   const currentWeekStart = getWeekStart(useMosqueToday());
-  const nextWeekStart = addWeeks(currentWeekStart, 1);
-  const isSavedRange = date >= currentWeekStart && date <= getWeekEnd(nextWeekStart);
+  const isSavedRange = date >= currentWeekStart && date <= getLastSavedDate(currentWeekStart);
   const query =
     mosque &&
     (isSavedRange
-      ? createWeeksQuery(mosque, currentWeekStart, nextWeekStart)
+      ? createWeeksQuery(mosque, currentWeekStart, addWeeks(currentWeekStart, 1))
       : createWeeksQuery(mosque, getWeekStart(date), getWeekStart(date)));
-  return useLiveQuery(
+  const live = useLiveQuery<ImamSchedule>(
     query,
     query && isSavedRange
       ? { saveFor: 'device', snapshotName: `${SCHEDULES_COLLECTION}/${mosque}` }
       : {},
   );
+  // An old saved copy does not extend to `date`, and must not pass for an unannounced week.
+  const isExpired =
+    isSavedRange &&
+    live.savedAt !== undefined &&
+    date > getLastSavedDate(dateIn(live.savedAt, SAUDI_ZONE));
+  return isExpired ? { ...live, data: undefined, savedAt: undefined } : live;
 }
 
 /** Subscribes to both mosques, so that both are available offline whichever one is displayed. */

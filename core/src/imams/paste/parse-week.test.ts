@@ -34,6 +34,7 @@ test.each(
     'empty columns': GRID.replace(/^|$/gm, ','),
     'a title': `Imam schedule, Masjid al-Haram\n10 Jan,16 Jan\n\n${GRID}`,
     'a title with another delimiter': `Imams, week 2; final\n${GRID.replaceAll(',', '\t')}`,
+    'a title made of heading words': `Jadual Imam, Solat Fardu\n${GRID}`,
     'a repeated header': GRID.replace('\nFriday', '\nDay,Fajr,Dhuhr\nFriday'),
     'an empty corner cell': GRID.replace('Day', ''),
     'mixed-case headings': GRID.replace('Day,Fajr,Dhuhr\nThursday', 'DAY,fajr,DhUhR\nTHURSDAY'),

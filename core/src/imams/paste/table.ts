@@ -22,6 +22,7 @@ function isRowNumber(cell: Cell): boolean {
 
 function isListHeader(headings: (Heading | undefined)[]): boolean {
   return (
+    headings.some((heading) => heading?.kind === 'day') &&
     headings.some((heading) => heading?.kind === 'prayer') &&
     headings.some((heading) => heading?.kind === 'name' && !heading.prayer)
   );

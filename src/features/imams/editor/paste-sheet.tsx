@@ -115,7 +115,8 @@ export function PasteSheet({ onApply, onClose, ...options }: PasteSheetProps): R
         placeholder={t('example')}
         autoCapitalize="none"
         autoCorrect={false}
-        value={text}
+        // Laying out an oversized paste would block the UI thread, so only its error is displayed.
+        value={text.length > MAX_PASTE_LENGTH ? '' : text}
         onChangeText={setText}
       />
       {result ? (

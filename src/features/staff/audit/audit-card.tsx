@@ -1,10 +1,9 @@
-import type { Profile } from '@marhala/core/account';
 import type { AuditEntry } from '@marhala/core/audit';
 import type { ReactNode } from 'react';
-import { useLiveDoc } from '@/platform/backend';
 import { useFormat } from '@/platform/i18n';
 import { Card, Column, IconWell, Row, Text, type IconName, type Tone } from '@/ui';
 import { isKnownCollection, isKnownStatus, useStrings } from './strings';
+import { useTargetName } from './use-target-name';
 
 const ACTION_STYLES: Record<AuditEntry['action'], { icon: IconName; tone: Tone }> = {
   created: { icon: 'plus', tone: 'accent' },
@@ -14,14 +13,11 @@ const ACTION_STYLES: Record<AuditEntry['action'], { icon: IconName; tone: Tone }
   status: { icon: 'swap-horizontal', tone: 'violet' },
 };
 
-const COLLECTIONS_KEYED_BY_PROFILE = ['profiles', 'mutawwifs'];
-
 export function AuditCard({ entry }: { entry: AuditEntry }): ReactNode {
   const t = useStrings();
   const format = useFormat();
   const { actorName, collection, targetId, action, from, to, at } = entry;
-  const isProfileTarget = targetId !== null && COLLECTIONS_KEYED_BY_PROFILE.includes(collection);
-  const targetProfile = useLiveDoc<Profile>(isProfileTarget ? `profiles/${targetId}` : null).data;
+  const targetName = useTargetName(entry);
 
   // A newer server may log values that this version has no translation for.
   const collectionLabel = isKnownCollection(collection)
@@ -36,7 +32,7 @@ export function AuditCard({ entry }: { entry: AuditEntry }): ReactNode {
         <IconWell {...ACTION_STYLES[action]} />
         <Column gap="xxs" grow>
           <Text variant="bodyStrong">
-            {targetProfile ? `${collectionLabel}: ${targetProfile.displayName}` : collectionLabel}
+            {targetName ? `${collectionLabel}: ${targetName}` : collectionLabel}
           </Text>
           <Text color="soft">
             {from && to
@@ -46,7 +42,7 @@ export function AuditCard({ entry }: { entry: AuditEntry }): ReactNode {
           <Text variant="detail" color="muted">
             {actorName ?? t('deletedAccount')} · {format.moment(at)}
           </Text>
-          {!targetProfile && (
+          {!targetName && (
             <Text variant="caption" color="muted" selectable>
               {targetId ?? t('deletedAccount')}
             </Text>
