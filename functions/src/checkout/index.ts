@@ -19,7 +19,7 @@ export function createCheckoutModule(
   const getHooks: GetPaymentHooks = (collection) => {
     const hooks = orderModules
       .map(({ paymentHooks }) => paymentHooks)
-      .find((candidate) => candidate?.collection === collection);
+      .find((candidate) => candidate.collection === collection);
     if (!hooks) throw new Error(`No order module has paymentHooks for collection ${collection}.`);
     return hooks;
   };

@@ -31,7 +31,7 @@ export interface PaymentHooks<T extends PayableOrder = PayableOrder> {
 }
 
 export interface OrderModule extends ServerModule {
-  paymentHooks?: PaymentHooks;
+  paymentHooks: PaymentHooks;
 }
 
 export type GetPaymentHooks = (collection: PayableCollection) => PaymentHooks;

@@ -32,9 +32,9 @@ function useSourceQuery(source: ActivitySource, profileId: string): SourceQuery 
 export function useActivity(profileId: string, filter: ActivityFilter): Activity {
   const queries = [
     useSourceQuery(donationActivity, profileId),
+    useSourceQuery(sacrificeActivity, profileId),
     useSourceQuery(duaActivity, profileId),
     useSourceQuery(visaActivity, profileId),
-    useSourceQuery(sacrificeActivity, profileId),
     useSourceQuery(policyActivity, profileId),
     useSourceQuery(bookingActivity, profileId),
   ];

@@ -11,7 +11,9 @@ export {
   type ActivitySource,
   type OrderSummary,
 } from './order-summary';
+export { createOrderTimeline } from './order-timeline';
 export { PayButton } from './pay-button';
 export { PaymentPanel } from './payment-panel';
 export { useOrderId } from './use-order-id';
+export { useOrderRedirect } from './use-order-redirect';
 export { usePayment } from './use-payment';

@@ -37,53 +37,6 @@ export interface QueueAction {
 
 const MAX_SINGLE_LINE_LENGTH = 100;
 
-interface InputSheetProps {
-  action: QueueAction;
-  input: ActionInput;
-  serverAction: ReturnType<typeof useServerAction>;
-  onSubmit(text: string): void;
-  onClose(): void;
-}
-
-function InputSheet({
-  action,
-  input,
-  serverAction,
-  onSubmit,
-  onClose,
-}: InputSheetProps): ReactNode {
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(z.object({ text: input.schema })),
-    defaultValues: { text: '' },
-  });
-  const maxLength = input.schema.maxLength ?? 0;
-  return (
-    <Sheet
-      title={action.label}
-      unsaved={formState.isDirty}
-      onClose={onClose}
-      footer={
-        <ActionButton
-          action={serverAction}
-          variant={action.destructive ? 'danger' : 'filled'}
-          label={action.label}
-          onPress={handleSubmit(({ text }) => onSubmit(text))}
-        />
-      }
-    >
-      {action.confirmMessage ? <Text color="soft">{action.confirmMessage}</Text> : null}
-      <FormField
-        control={control}
-        name="text"
-        label={input.label}
-        help={input.help}
-        limit={maxLength}
-        multiline={maxLength > MAX_SINGLE_LINE_LENGTH}
-      />
-    </Sheet>
-  );
-}
-
 interface OrderSheetProps {
   summary: OrderSummary;
   actions: QueueAction[];
@@ -101,6 +54,11 @@ export function OrderSheet({
 }: OrderSheetProps): ReactNode {
   const t = useStrings();
   const [selectedAction, setSelectedAction] = useState<QueueAction>();
+  const inputSchema = selectedAction?.input?.schema ?? z.string();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(z.object({ text: inputSchema })),
+    defaultValues: { text: '' },
+  });
   const serverAction = useServerAction((reason) => {
     if (reason === 'invalidStatusChange') return t('refusal.invalidStatusChange');
     if (reason === 'paymentsUnavailable') return t('unavailable.title');
@@ -120,6 +78,38 @@ export function OrderSheet({
     const isConfirmed =
       !message || (await confirm({ title: label, message, confirmLabel: label, destructive }));
     if (isConfirmed) await submitAction(action, '');
+  }
+
+  // The input step reuses the mounted `Sheet`, because iOS cannot swap two modals in one frame.
+  if (selectedAction?.input) {
+    const { label, destructive, confirmMessage, input } = selectedAction;
+    const maxLength = input.schema.maxLength ?? 0;
+    return (
+      <Sheet
+        title={label}
+        unsaved={formState.isDirty}
+        onClose={onClose}
+        footer={
+          <ActionButton
+            action={serverAction}
+            variant={destructive ? 'danger' : 'filled'}
+            label={label}
+            onPress={handleSubmit(({ text }) => submitAction(selectedAction, text))}
+          />
+        }
+      >
+        <Text variant="bodyStrong">{summary.title}</Text>
+        {confirmMessage ? <Text color="soft">{confirmMessage}</Text> : null}
+        <FormField
+          control={control}
+          name="text"
+          label={input.label}
+          help={input.help}
+          limit={maxLength}
+          multiline={maxLength > MAX_SINGLE_LINE_LENGTH}
+        />
+      </Sheet>
+    );
   }
 
   const buttons = actions.map((action, index) => {
@@ -155,15 +145,6 @@ export function OrderSheet({
         {summary.amount ? <Text variant="heading">{summary.amount}</Text> : null}
       </Row>
       <Card>{children}</Card>
-      {selectedAction?.input && (
-        <InputSheet
-          action={selectedAction}
-          input={selectedAction.input}
-          serverAction={serverAction}
-          onSubmit={(text) => submitAction(selectedAction, text)}
-          onClose={() => setSelectedAction(undefined)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -7,21 +7,15 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { LiveContent } from '@/features/account';
-import { AmountField, PayButton, useOrderId, usePayment } from '@/features/checkout';
-import { useFormat, useLanguage } from '@/platform/i18n';
 import {
-  Badge,
-  Banner,
-  Column,
-  FormField,
-  Hero,
-  NotFound,
-  Ring,
-  Row,
-  Screen,
-  Text,
-  useLeaveGuard,
-} from '@/ui';
+  AmountField,
+  PayButton,
+  useOrderId,
+  useOrderRedirect,
+  usePayment,
+} from '@/features/checkout';
+import { useFormat, useLanguage } from '@/platform/i18n';
+import { Badge, Banner, Column, FormField, Hero, NotFound, Ring, Row, Screen, Text } from '@/ui';
 import { CAUSE_STYLES } from './cause-styles';
 import { submitDonation } from './mutations';
 import { useCause } from './queries';
@@ -81,7 +75,7 @@ function DonationFormScreen({ causeId }: { causeId: string }): ReactNode {
     mode: 'onChange',
   });
   const values = useWatch({ control });
-  const releaseLeaveGuard = useLeaveGuard(isActive && Boolean(values.dedication));
+  const redirectToOrder = useOrderRedirect(isActive && Boolean(values.dedication));
 
   const submitForm = handleSubmit(async ({ amount, dedication }) => {
     const donation = { causeId, amountCents: amount, dedication };
@@ -89,8 +83,7 @@ function DonationFormScreen({ causeId }: { causeId: string }): ReactNode {
       submitDonation({ ...donation, id: getOrderId(donation) }),
     );
     if (!order) return;
-    releaseLeaveGuard();
-    router.replace(`/give/receipt/${order.orderId}`);
+    redirectToOrder(`/give/receipt/${order.orderId}`);
   });
 
   return (

@@ -1,13 +1,15 @@
 import type { Donation } from '@marhala/core/giving';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { OrderScreen } from '@/features/checkout';
-import { Button, EmblemHero } from '@/ui';
+import { createOrderTimeline, OrderScreen } from '@/features/checkout';
+import { useLanguage } from '@/platform/i18n';
+import { Button, Card, EmblemHero, StatusTimeline } from '@/ui';
 import { DonationPanel } from './donation-panel';
 import { useStrings } from './strings';
 
 export function DonationScreen(): ReactNode {
   const t = useStrings();
+  const language = useLanguage();
   return (
     <OrderScreen<Donation> title={t('donation.title')} collection="donations">
       {(donation) => (
@@ -17,17 +19,20 @@ export function DonationScreen(): ReactNode {
               icon="check-bold"
               eyebrow={t('donation.received')}
               title={t('donation.thanks')}
-            />
+            >
+              <Button
+                compact
+                variant="glass"
+                icon="chart-bar"
+                label={t('donation.seeImpact')}
+                onPress={() => router.dismissTo('/impact')}
+              />
+            </EmblemHero>
           )}
           <DonationPanel donation={donation} />
-          {donation.status === 'paid' && (
-            <Button
-              variant="outlined"
-              icon="chart-bar"
-              label={t('donation.seeImpact')}
-              onPress={() => router.dismissTo('/impact')}
-            />
-          )}
+          <Card>
+            <StatusTimeline steps={createOrderTimeline(donation, language)} />
+          </Card>
         </>
       )}
     </OrderScreen>

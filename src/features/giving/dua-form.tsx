@@ -53,7 +53,6 @@ export function DuaDonationFields({
   const summary = useSummaryStrings();
   const activeCauses = useActiveCauses();
   const { field, fieldState } = useController({ control, name: 'causeId' });
-  // The picker opens at once, because these fields may be mounted below the visible area.
   const [isPickerOpen, setIsPickerOpen] = useState(!selectedCause);
 
   function selectCause(causeId: string): void {

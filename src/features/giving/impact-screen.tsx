@@ -10,15 +10,17 @@ import {
   Button,
   Card,
   Column,
-  EmblemHero,
   Fact,
+  Hero,
   IconWell,
   ProgressBar,
   Row,
   Screen,
   Section,
   Segments,
+  Skeleton,
   StateView,
+  Text,
 } from '@/ui';
 import { donationActivity } from './activity-sources';
 import { CAUSE_STYLES } from './cause-styles';
@@ -80,13 +82,22 @@ function ImpactOverview({ currencyTotals }: { currencyTotals: CurrencyTotals[] }
           onChange={setSelectedCurrency}
         />
       )}
-      <EmblemHero
-        icon="hand-heart"
-        eyebrow={t('impact.donationCount', { count: totals.donationCount })}
-        title={format.money(totals.totalCents, totals.currency)}
-      >
-        <Button variant="glass" icon="plus" compact {...giveAction} />
-      </EmblemHero>
+      <Hero>
+        <Column gap="xxs">
+          <Text variant="eyebrow" color="heroGold">
+            {t('impact.total')}
+          </Text>
+          <Text variant="headline" color="onHero">
+            {format.money(totals.totalCents, totals.currency)}
+          </Text>
+        </Column>
+        <Row justify="space-between" wrap>
+          <Text color="onHeroSoft">
+            {t('impact.donationCount', { count: totals.donationCount })}
+          </Text>
+          <Button variant="glass" icon="hand-heart" compact {...giveAction} />
+        </Row>
+      </Hero>
       <Section title={t('impact.byType')}>
         <TypeTotals totals={totals} />
       </Section>
@@ -100,7 +111,7 @@ function ImpactOverview({ currencyTotals }: { currencyTotals: CurrencyTotals[] }
 function ImpactList({ profileId }: { profileId: string }): ReactNode {
   const t = useStrings();
   const language = useLanguage();
-  const { data: totals } = useGivingTotals();
+  const { data: totals, refresh: refreshTotals } = useGivingTotals();
   const donations = usePagedQuery<Donation>(
     {
       path: 'donations',
@@ -110,12 +121,22 @@ function ImpactList({ profileId }: { profileId: string }): ReactNode {
     },
     { saveFor: 'account' },
   );
+
+  function refreshQueries(): void {
+    refreshTotals();
+    donations.refresh();
+  }
+
   return (
     <PagedList
-      query={donations}
+      query={{ ...donations, refresh: refreshQueries }}
       summary={
         <>
-          {totals !== undefined && <ImpactOverview currencyTotals={listCurrencyTotals(totals)} />}
+          {totals === undefined ? (
+            <Skeleton />
+          ) : (
+            <ImpactOverview currencyTotals={listCurrencyTotals(totals)} />
+          )}
           {donations.data?.length ? <Section title={t('impact.donations')} /> : null}
         </>
       }

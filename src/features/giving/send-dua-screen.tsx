@@ -1,22 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { DONATION_RANGE, duaTextSchema, type Cause, type DuaRequest } from '@marhala/core/giving';
 import { createAmountSchema, DEFAULT_CURRENCY } from '@marhala/core/money';
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import { useServerAction } from '@/features/account';
-import { PayButton, useOrderId, usePayment } from '@/features/checkout';
+import { PayButton, useOrderId, useOrderRedirect, usePayment } from '@/features/checkout';
 import { useFormat, useLanguage } from '@/platform/i18n';
-import {
-  ActionButton,
-  EmblemHero,
-  FormField,
-  GroupedList,
-  Screen,
-  SwitchRow,
-  toast,
-  useLeaveGuard,
-} from '@/ui';
+import { ActionButton, EmblemHero, FormField, GroupedList, Screen, SwitchRow, toast } from '@/ui';
 import {
   createDuaFormSchema,
   DuaDonationFields,
@@ -42,6 +33,7 @@ export function SendDuaScreen(): ReactNode {
   const language = useLanguage();
   const sendAction = useServerAction();
   const payment = usePayment();
+  const scrollRef = useRef<ScrollView>(null);
   const getDuaId = useOrderId();
   const getDonationId = useOrderId();
   const [selectedCause, setSelectedCause] = useState<Cause>();
@@ -54,7 +46,12 @@ export function SendDuaScreen(): ReactNode {
   const values = useWatch({ control });
   const amountSchema = createAmountSchema(DONATION_RANGE, language, currency);
   const { data: validAmountCents } = amountSchema.safeParse(values.amount);
-  const releaseLeaveGuard = useLeaveGuard(Boolean(values.recipientName || values.intention));
+  const redirectToOrder = useOrderRedirect(Boolean(values.recipientName || values.intention));
+
+  // Choosing a cause adds the amount field, which may be below the viewport.
+  useEffect(() => {
+    if (selectedCause) scrollRef.current?.scrollToEnd();
+  }, [selectedCause]);
 
   /** Resolves to whether the dua was saved. It is saved first, so no payment failure can lose it. */
   async function sendWithDonation(
@@ -80,8 +77,7 @@ export function SendDuaScreen(): ReactNode {
       ? await sendWithDonation(dua, form.causeId, form.amount)
       : await sendAction.run((profile) => submitDua({ ...dua, profileId: profile.id }));
     if (!isDuaSaved) return;
-    releaseLeaveGuard();
-    router.replace(`/send-dua/${dua.id}`);
+    redirectToOrder(`/send-dua/${dua.id}`);
   });
 
   const payLabel = validAmountCents
@@ -100,7 +96,7 @@ export function SendDuaScreen(): ReactNode {
   );
 
   return (
-    <Screen title={t('dua.title')} footer={submitButton}>
+    <Screen title={t('dua.title')} footer={submitButton} scrollRef={scrollRef}>
       <EmblemHero
         gradient="violet"
         icon="email-heart-outline"

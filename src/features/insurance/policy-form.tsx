@@ -12,25 +12,14 @@ import {
 } from '@marhala/core/insurance';
 import { dateIn, HOUR_MS, SAUDI_ZONE } from '@marhala/core/time';
 import type { Trip } from '@marhala/core/trip';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { PayButton, useOrderId, usePayment } from '@/features/checkout';
+import { PayButton, useOrderId, useOrderRedirect, usePayment } from '@/features/checkout';
 import { callServer } from '@/platform/backend';
 import { useFormat } from '@/platform/i18n';
 import { useNow } from '@/platform/visibility';
-import {
-  Card,
-  DateRangeField,
-  Fact,
-  FormField,
-  Screen,
-  Section,
-  Stepper,
-  Text,
-  useLeaveGuard,
-} from '@/ui';
+import { Card, DateRangeField, Fact, FormField, Screen, Section, Stepper, Text } from '@/ui';
 import { PlanComparison } from './plan-comparison';
 import { useStrings } from './strings';
 
@@ -66,7 +55,7 @@ export function PolicyForm({ trip, plans }: PolicyFormProps): ReactNode {
   });
   const { field: period } = useController({ control, name: 'period' });
   const { field: names } = useController({ control, name: 'travellerNames', exact: false });
-  const releaseLeaveGuard = useLeaveGuard(formState.isDirty);
+  const redirectToOrder = useOrderRedirect(formState.isDirty);
   const [selectedPlanId, setSelectedPlanId] = useState<string>();
   const plan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0]!;
   const premiumCents = calculatePremiumCents(plan, period.value, names.value.length);
@@ -84,8 +73,7 @@ export function PolicyForm({ trip, plans }: PolicyFormProps): ReactNode {
       return { collection: 'insurancePolicies', orderId };
     });
     if (!order) return;
-    releaseLeaveGuard();
-    router.replace(`/insurance/${orderId}`);
+    redirectToOrder(`/insurance/${orderId}`);
   });
 
   const premiumFactors = [

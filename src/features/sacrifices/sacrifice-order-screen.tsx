@@ -10,7 +10,7 @@ import { Banner, Card, EmblemHero, Section, StatusTimeline } from '@/ui';
 import { sacrificeActivity } from './activity-source';
 import { useAnimalPrices } from './queries';
 import { useStrings } from './strings';
-import { listTimelineSteps } from './timeline';
+import { createSacrificeTimeline } from './timeline';
 
 function OrderDetails({ order }: { order: SacrificeOrder }): ReactNode {
   const t = useStrings();
@@ -31,7 +31,7 @@ function OrderDetails({ order }: { order: SacrificeOrder }): ReactNode {
   const timeline = (
     <Section title={t('order.progress')}>
       <Card>
-        <StatusTimeline steps={listTimelineSteps(order, language)} />
+        <StatusTimeline steps={createSacrificeTimeline(order, language)} />
       </Card>
     </Section>
   );

@@ -11,25 +11,14 @@ import {
   type SacrificeSelection,
 } from '@marhala/core/sacrifices';
 import { MINUTE_MS } from '@marhala/core/time';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { LiveContent } from '@/features/account';
-import { PayButton, useOrderId, usePayment } from '@/features/checkout';
+import { PayButton, useOrderId, useOrderRedirect, usePayment } from '@/features/checkout';
 import { callServer } from '@/platform/backend';
 import { useFormat } from '@/platform/i18n';
 import { useNow } from '@/platform/visibility';
-import {
-  Card,
-  Divider,
-  EmblemHero,
-  Fact,
-  Screen,
-  Section,
-  Segments,
-  StateView,
-  useLeaveGuard,
-} from '@/ui';
+import { Card, Divider, EmblemHero, Fact, Screen, Section, Segments, StateView, Text } from '@/ui';
 import { useAnimalPrices } from './queries';
 import { AnimalField, BeneficiaryFields, CountField } from './selection-fields';
 import { useStrings } from './strings';
@@ -81,7 +70,7 @@ export function SacrificeScreen(): ReactNode {
     control,
     name: ['kind', 'animal', 'count', 'beneficiaries'],
   });
-  const releaseLeaveGuard = useLeaveGuard(beneficiaries.some(Boolean));
+  const redirectToOrder = useOrderRedirect(beneficiaries.some(Boolean));
   const activePrices = listActivePrices(livePrices.data);
   const price = activePrices.find(({ id }) => id === animal);
   const quote = quoteSacrifice({ kind, count }, price, now);
@@ -95,8 +84,7 @@ export function SacrificeScreen(): ReactNode {
       return { collection: 'sacrificeOrders', orderId };
     });
     if (!order) return;
-    releaseLeaveGuard();
-    router.replace(`/sacrifice/${order.orderId}`);
+    redirectToOrder(`/sacrifice/${order.orderId}`);
   });
 
   return (
@@ -152,6 +140,9 @@ export function SacrificeScreen(): ReactNode {
               value={format.money(quote.amountCents, quote.currency)}
             />
           </Card>
+          <Text variant="detail" color="muted">
+            {t('form.proofHelp')}
+          </Text>
         </Section>
       )}
     </Screen>

@@ -15,7 +15,7 @@ import { useNow } from '@/platform/visibility';
 import { Banner, Divider, Fact, StatusTimeline } from '@/ui';
 import { sacrificeActivity } from './activity-source';
 import { useStrings } from './strings';
-import { listTimelineSteps } from './timeline';
+import { createSacrificeTimeline } from './timeline';
 
 function createPaidQuery(...filters: NonNullable<QuerySpec['where']>): QuerySpec {
   return {
@@ -59,7 +59,7 @@ function OrderDetails({ order, now }: { order: SacrificeOrder; now: number }): R
       <OrderOwner profileId={order.profileId} />
       {contactEmail ? <Fact label={t('queue.contactEmail')} value={contactEmail} /> : null}
       <Divider />
-      <StatusTimeline steps={listTimelineSteps(order, language)} />
+      <StatusTimeline steps={createSacrificeTimeline(order, language)} />
     </>
   );
 }

@@ -1,15 +1,14 @@
 import type { Language } from '@marhala/core/account';
 import { getEidDate, type SacrificeOrder } from '@marhala/core/sacrifices';
-import { describePaymentStatus } from '@/features/checkout';
+import { createOrderTimeline } from '@/features/checkout';
 import { formatIn } from '@/platform/i18n';
 import type { TimelineStep } from '@/ui';
 import { getStrings } from './strings';
 
-export function listTimelineSteps(order: SacrificeOrder, language: Language): TimelineStep[] {
+export function createSacrificeTimeline(order: SacrificeOrder, language: Language): TimelineStep[] {
   const t = getStrings(language);
   const format = formatIn(language);
-  const { status, paymentStatus, paidAt, performedAt, proofSentAt, eidYear } = order;
-  const paymentLabel = describePaymentStatus(paymentStatus, language).label;
+  const { status, performedAt, proofSentAt, eidYear } = order;
 
   function createRecordedStep(
     title: string,
@@ -23,25 +22,15 @@ export function listTimelineSteps(order: SacrificeOrder, language: Language): Ti
   const expectedDetail = eidYear
     ? t('order.expectedFrom', { date: format.date(getEidDate(eidYear), 'long') })
     : undefined;
-  const steps: TimelineStep[] = [
-    { title: t('order.created'), detail: format.moment(order.createdAt), state: 'done' },
-    paidAt
-      ? { title: t('status.paid'), detail: format.moment(paidAt), state: 'done' }
-      : { title: paymentLabel, state: paymentStatus === 'failed' ? 'failed' : 'current' },
-    performedAt
-      ? createRecordedStep(t('status.performed'), performedAt, order.performedNote)
-      : {
-          title: t('order.toPerform'),
-          detail: expectedDetail,
-          state: status === 'paid' ? 'current' : 'upcoming',
-        },
-    proofSentAt
-      ? createRecordedStep(t('status.proof_sent'), proofSentAt, order.proofNote)
-      : { title: t('order.proofToSend'), state: status === 'performed' ? 'current' : 'upcoming' },
-  ];
-
-  const isCancelled = paymentStatus === 'refund_due' || paymentStatus === 'refunded';
-  if (!isCancelled) return steps;
-  const completedSteps = steps.filter(({ state }) => state === 'done');
-  return [...completedSteps, { title: paymentLabel, state: 'failed' }];
+  const performanceStep: TimelineStep = performedAt
+    ? createRecordedStep(t('status.performed'), performedAt, order.performedNote)
+    : {
+        title: t('order.toPerform'),
+        detail: expectedDetail,
+        state: status === 'paid' ? 'current' : 'upcoming',
+      };
+  const proofStep: TimelineStep = proofSentAt
+    ? createRecordedStep(t('status.proof_sent'), proofSentAt, order.proofNote)
+    : { title: t('order.proofToSend'), state: status === 'performed' ? 'current' : 'upcoming' };
+  return createOrderTimeline(order, language, [performanceStep, proofStep]);
 }

@@ -4,6 +4,9 @@ export const en = {
   billTitle: 'Payment',
   total: 'Total',
   currency: 'Currency',
+  created: 'Created',
+  received: 'Payment received',
+  awaitingPayment: 'Waiting for your payment',
   interrupted: "Your order is saved, but the payment wasn't completed.",
   collection: {
     donations: 'Donation',

@@ -7,6 +7,9 @@ export const id: Translation<typeof en> = {
   billTitle: 'Pembayaran',
   total: 'Total',
   currency: 'Mata uang',
+  created: 'Dibuat',
+  received: 'Pembayaran diterima',
+  awaitingPayment: 'Menunggu pembayaran Anda',
   interrupted: 'Pesanan Anda tersimpan, tetapi pembayarannya belum selesai.',
   collection: {
     donations: 'Donasi',

@@ -7,6 +7,9 @@ export const ms: Translation<typeof en> = {
   billTitle: 'Bayaran',
   total: 'Jumlah',
   currency: 'Mata wang',
+  created: 'Dibuat',
+  received: 'Bayaran diterima',
+  awaitingPayment: 'Menunggu bayaran anda',
   interrupted: 'Pesanan anda disimpan, tetapi bayaran belum selesai.',
   collection: {
     donations: 'Sumbangan',

@@ -50,13 +50,14 @@ export const en = {
     nameHelp: {
       aqiqah: "The child's full name.",
       qurban:
-        'One name for each share. A share may be for a household, such as "Ahmad and family".',
+        'One name for each share. A goat or sheep may be for a household, such as "Ahmad and family".',
     },
     addName: 'Add another name',
     removeName: 'Remove name {{number}}',
     tooManyBeneficiaries: 'Each name needs its own animal or share. Add one, or remove a name.',
     summary: 'Your order',
     total: 'Total',
+    proofHelp: 'Proof is sent to the email you sign in with.',
     quoteChanged:
       "The price or the Eid has changed. Check your order, and your phone's date, then pay again.",
     unavailable: 'No animals are available now',
@@ -65,7 +66,6 @@ export const en = {
   order: {
     title: 'Your order',
     progress: 'Progress',
-    created: 'Ordered',
     toPerform: 'To be performed',
     proofToSend: 'Proof to be sent',
     recordedAt: 'Recorded {{moment}}',
@@ -100,7 +100,7 @@ export const en = {
   },
   prices: {
     title: 'Animal prices',
-    help: 'A new price applies to orders that are not yet paid. Paid orders keep theirs.',
+    help: 'Paid orders keep their price. An unpaid order at an old price must be made again.',
     price: 'Price',
     active: 'Available to order',
     inactive: 'Not on offer',

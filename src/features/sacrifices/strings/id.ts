@@ -52,7 +52,7 @@ export const id: Translation<typeof en> = {
     nameHelp: {
       aqiqah: 'Nama lengkap anak.',
       qurban:
-        'Satu nama untuk setiap bagian. Satu bagian boleh untuk sekeluarga, misalnya "Ahmad sekeluarga".',
+        'Satu nama untuk setiap bagian. Seekor kambing atau domba boleh untuk sekeluarga, misalnya "Ahmad sekeluarga".',
     },
     addName: 'Tambah nama lain',
     removeName: 'Hapus nama {{number}}',
@@ -60,6 +60,7 @@ export const id: Translation<typeof en> = {
       'Setiap nama perlu satu hewan atau satu bagian. Tambah jumlahnya, atau hapus nama.',
     summary: 'Pesanan Anda',
     total: 'Total',
+    proofHelp: 'Bukti dikirim ke email akun Anda.',
     quoteChanged:
       'Harga atau tahun Iduladha berubah. Periksa pesanan dan tanggal di ponsel Anda, lalu bayar lagi.',
     unavailable: 'Belum ada hewan yang tersedia',
@@ -68,7 +69,6 @@ export const id: Translation<typeof en> = {
   order: {
     title: 'Pesanan Anda',
     progress: 'Perkembangan',
-    created: 'Dipesan',
     toPerform: 'Akan dilaksanakan',
     proofToSend: 'Bukti akan dikirim',
     recordedAt: 'Dicatat {{moment}}',
@@ -102,7 +102,7 @@ export const id: Translation<typeof en> = {
   },
   prices: {
     title: 'Harga hewan',
-    help: 'Harga baru berlaku untuk pesanan yang belum dibayar. Pesanan yang lunas tidak berubah.',
+    help: 'Harga pesanan yang lunas tidak berubah. Pesanan yang belum dibayar dengan harga lama harus dibuat ulang.',
     price: 'Harga',
     active: 'Bisa dipesan',
     inactive: 'Tidak ditawarkan',

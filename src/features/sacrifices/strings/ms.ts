@@ -52,7 +52,7 @@ export const ms: Translation<typeof en> = {
     nameHelp: {
       aqiqah: 'Nama penuh anak.',
       qurban:
-        'Satu nama bagi setiap bahagian. Satu bahagian boleh untuk sekeluarga, seperti "Ahmad sekeluarga".',
+        'Satu nama bagi setiap bahagian. Seekor kambing atau biri-biri boleh untuk sekeluarga, seperti "Ahmad sekeluarga".',
     },
     addName: 'Tambah nama lain',
     removeName: 'Buang nama {{number}}',
@@ -60,6 +60,7 @@ export const ms: Translation<typeof en> = {
       'Setiap nama memerlukan seekor haiwan atau satu bahagian. Tambah bilangan, atau buang nama.',
     summary: 'Pesanan anda',
     total: 'Jumlah',
+    proofHelp: 'Bukti dihantar ke e-mel log masuk anda.',
     quoteChanged:
       'Harga atau tahun Aidiladha telah berubah. Semak pesanan dan tarikh telefon anda, kemudian bayar semula.',
     unavailable: 'Tiada haiwan tersedia sekarang',
@@ -68,7 +69,6 @@ export const ms: Translation<typeof en> = {
   order: {
     title: 'Pesanan anda',
     progress: 'Perkembangan',
-    created: 'Dipesan',
     toPerform: 'Akan disempurnakan',
     proofToSend: 'Bukti akan dihantar',
     recordedAt: 'Direkodkan {{moment}}',
@@ -103,7 +103,7 @@ export const ms: Translation<typeof en> = {
   },
   prices: {
     title: 'Harga haiwan',
-    help: 'Harga baharu terpakai bagi pesanan yang belum dibayar. Pesanan yang telah dibayar tidak berubah.',
+    help: 'Harga pesanan yang telah dibayar tidak berubah. Pesanan belum dibayar pada harga lama perlu dibuat semula.',
     price: 'Harga',
     active: 'Boleh dipesan',
     inactive: 'Tidak ditawarkan',
