@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import generatedDuas from '../../src/features/duas/content/duas.generated.json';
+import { listMissingGlyphs } from '../../test/support/arabic-font';
 import picks from './dua-picks.json';
 import { extractHadithDua, extractQuranDua } from './duas';
 
@@ -20,4 +21,9 @@ test('a hadith slice that is one character short fails the extraction', () => {
 test('a surah without its last ayah fails the extraction', () => {
   const ikhlas = picks.quran.find(({ id }) => id === 'ikhlas');
   expect(() => extractQuranDua({ ...ikhlas, lastAyah: 3 })).toThrow('Dua "ikhlas" has SHA-256');
+});
+
+test('the Arabic font has a glyph for every character of the duas', () => {
+  const lines = Object.values(generatedDuas).flatMap(({ arabic }) => arabic.split('\n'));
+  expect(listMissingGlyphs(lines.join(' '))).toEqual([]);
 });
