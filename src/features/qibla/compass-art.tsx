@@ -1,3 +1,4 @@
+import { getShortestRotation } from '@marhala/core/qibla';
 import { memo, useId, type ReactNode } from 'react';
 import {
   Circle,
@@ -17,6 +18,8 @@ import { useStrings } from './strings';
 const VIEW_BOX = '-170 -170 340 340';
 const CARDINALS = ['north', 'east', 'south', 'west'] as const;
 const NUMBERED_DEGREES = [30, 60, 120, 150, 210, 240, 300, 330];
+/** The needle's tip would overlap a number that is nearer than this. */
+const NEEDLE_CLEARANCE_DEGREES = 14;
 const TICK_OUTER_RADIUS = 148;
 
 function createTicksPath(stepDegrees: number, length: number): string {
@@ -57,8 +60,11 @@ export const CompassCase = memo(function CompassCase(): ReactNode {
 });
 
 /** The ticks and labels, with north at the top. */
-export const CompassRose = memo(function CompassRose(): ReactNode {
+export const CompassRose = memo(function CompassRose({ bearing }: { bearing: number }): ReactNode {
   const t = useStrings();
+  const visibleDegrees = NUMBERED_DEGREES.filter(
+    (degrees) => Math.abs(getShortestRotation(degrees, bearing)) > NEEDLE_CLEARANCE_DEGREES,
+  );
   return (
     <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
       <Path d={MINOR_TICKS_PATH} stroke={art.stone} />
@@ -69,7 +75,7 @@ export const CompassRose = memo(function CompassRose(): ReactNode {
         <Path d={starPath(0, 0, 76)} transform="rotate(22.5)" />
         <Path d={starPath(0, 0, 58)} fill={art.goldLight} fillOpacity={0.5} />
       </G>
-      {NUMBERED_DEGREES.map((degrees) => (
+      {visibleDegrees.map((degrees) => (
         <SvgText
           key={degrees}
           y={-118}

@@ -58,7 +58,7 @@ export function Compass({ bearing, heading }: { bearing: number; heading: Headin
             <CompassCase />
           </View>
           <Animated.View aria-hidden style={[StyleSheet.absoluteFill, roseRotation]}>
-            <CompassRose />
+            <CompassRose bearing={bearing} />
           </Animated.View>
           <Animated.View
             accessible

@@ -3,13 +3,16 @@ import { resolveQibla } from '@marhala/core/qibla';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { pickPlace, PlaceRequired, usePlace } from '@/features/prayer';
-import { Button, Hero, IconButton, Kaaba, Screen, space, Text } from '@/ui';
+import { useCommon } from '@/platform/i18n';
+import { deviceLocation } from '@/platform/location';
+import { Button, Column, Hero, IconButton, Kaaba, Screen, space, Text } from '@/ui';
 import { DirectionView } from './direction-view';
 import { useStrings } from './strings';
 import { usePositionFix } from './use-position-fix';
 
 function QiblaView({ place }: { place: Place }): ReactNode {
   const t = useStrings();
+  const common = useCommon();
   const qibla = resolveQibla(place, usePositionFix(place));
   if (qibla.kind === 'direction') {
     // The key restarts the sensor, which gains true north if the new place came with a permission.
@@ -27,7 +30,16 @@ function QiblaView({ place }: { place: Place }): ReactNode {
         </Text>
       </Hero>
       {qibla.kind === 'positionTooCoarse' && (
-        <Button icon="crosshairs-gps" label={t('useLocation')} onPress={pickPlace} />
+        <Column gap="sm">
+          <Button icon="crosshairs-gps" label={t('useLocation')} onPress={pickPlace} />
+          {deviceLocation.openSettings && (
+            <Button
+              variant="text"
+              label={common('action.openSettings')}
+              onPress={deviceLocation.openSettings}
+            />
+          )}
+        </Column>
       )}
     </>
   );

@@ -61,6 +61,7 @@ export const art = {
   stone: '#A08A6A',
   skin: '#C9956B',
   water: '#7CCBF0',
+  waterDeep: '#2293D6',
   signalGreen: '#4ADE80',
   compassNorth: '#A3161C',
 } as const;

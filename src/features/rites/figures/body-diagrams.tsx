@@ -1,6 +1,6 @@
 import { useId, type ComponentType, type ReactNode } from 'react';
 import { Circle, ClipPath, Defs, Ellipse, G, Path } from 'react-native-svg';
-import { art } from '@/ui';
+import { art, starPath } from '@/ui';
 import { useStrings } from '../strings';
 import { Diagram, Marker } from './diagram';
 
@@ -19,21 +19,12 @@ function Head(): ReactNode {
 }
 
 interface BodyPartProps {
-  /** Fill of the area to wash or wipe. */
+  /** Outline colour of the area to wash or wipe. */
   color: string;
 }
 
 function Highlight({ path, color }: BodyPartProps & { path: string }): ReactNode {
-  return (
-    <Path
-      d={path}
-      fill={color}
-      fillOpacity={0.4}
-      stroke={color}
-      strokeWidth={2.4}
-      strokeLinejoin="round"
-    />
-  );
+  return <Path d={path} fill="none" stroke={color} strokeWidth={2} strokeLinejoin="round" />;
 }
 
 function Face({ color }: BodyPartProps): ReactNode {
@@ -82,13 +73,23 @@ function Foot({ color }: BodyPartProps): ReactNode {
   );
 }
 
+const WATER = {
+  color: art.waterDeep,
+  particlesPath: 'M23 -13Q30 -3 23 -2 16 -3 23 -13ZM28 -1Q32 5 28 6 24 5 28 -1Z',
+};
+const DUST = {
+  color: art.goldDeep,
+  particlesPath: starPath(22, -8, 2) + starPath(27, -1, 1.6) + starPath(22, 5, 1.4),
+};
+
 interface MedallionProps extends BodyPartProps {
+  particlesPath: string;
   index: number;
   x: number;
   BodyPart: ComponentType<BodyPartProps>;
 }
 
-function Medallion({ index, x, color, BodyPart }: MedallionProps): ReactNode {
+function Medallion({ index, x, color, particlesPath, BodyPart }: MedallionProps): ReactNode {
   const clipId = useId();
   return (
     <G transform={`translate(${x} 38)`}>
@@ -100,6 +101,7 @@ function Medallion({ index, x, color, BodyPart }: MedallionProps): ReactNode {
       <Circle r={MEDALLION_RADIUS} fill={art.marble} />
       <G clipPath={`url(#${clipId})`}>
         <BodyPart color={color} />
+        <Path d={particlesPath} fill={color} />
       </G>
       <Circle r={MEDALLION_RADIUS} fill="none" stroke={art.gold} strokeWidth={1.5} />
       <Marker x={0} y={MEDALLION_RADIUS + 6} index={index} />
@@ -115,10 +117,10 @@ export function WuduDiagram(): ReactNode {
       height={92}
       legend={[t('diagram.face'), t('diagram.arms'), t('diagram.head'), t('diagram.feet')]}
     >
-      <Medallion index={0} x={36} color={art.water} BodyPart={Face} />
-      <Medallion index={1} x={112} color={art.water} BodyPart={Forearm} />
-      <Medallion index={2} x={188} color={art.water} BodyPart={Scalp} />
-      <Medallion index={3} x={264} color={art.water} BodyPart={Foot} />
+      <Medallion index={0} x={36} {...WATER} BodyPart={Face} />
+      <Medallion index={1} x={112} {...WATER} BodyPart={Forearm} />
+      <Medallion index={2} x={188} {...WATER} BodyPart={Scalp} />
+      <Medallion index={3} x={264} {...WATER} BodyPart={Foot} />
     </Diagram>
   );
 }
@@ -131,8 +133,8 @@ export function TayammumDiagram(): ReactNode {
       height={92}
       legend={[t('diagram.face'), t('diagram.arms')]}
     >
-      <Medallion index={0} x={100} color={art.gold} BodyPart={Face} />
-      <Medallion index={1} x={200} color={art.gold} BodyPart={Forearm} />
+      <Medallion index={0} x={100} {...DUST} BodyPart={Face} />
+      <Medallion index={1} x={200} {...DUST} BodyPart={Forearm} />
     </Diagram>
   );
 }
