@@ -24,7 +24,7 @@ export const CITY_ALIASES: Record<string, string[]> = {
   'MY:Kuala Lumpur': ['KL'],
   'MY:Johor Bahru': ['JB', 'Johor Baharu'],
   'MY:Kota Kinabalu': ['KK'],
-  'MY:Kota Bharu': ['KB', 'Kota Bahru', 'Kota Baharu'],
+  'MY:Kota Bharu': ['KB', 'Kota Bahru', 'Kota Baharu', 'Kota Baru'],
   'MY:Petaling Jaya': ['PJ'],
   'MY:George Town': ['Penang', 'Pulau Pinang'],
   'MY:Melaka': ['Malacca', 'Bandar Melaka'],

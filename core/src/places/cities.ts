@@ -28,6 +28,13 @@ export function toPlace({ name, latitude, longitude, area }: City): Place {
   return { name, latitude, longitude, ...area };
 }
 
+const MAJOR_CITY_NAMES = ['Kuala Lumpur', 'Jakarta', 'Surabaya', 'Singapore', 'Jeddah'];
+
+/** The main departure and arrival cities, which the picker offers without a search. */
+export const MAJOR_CITIES = MAJOR_CITY_NAMES.map((name) =>
+  toPlace(CITIES.find((city) => city.name === name)!),
+);
+
 export function getCountryName(country: string, language: Language): string {
   return CITY_DATA.countryNames[country]?.[language] ?? country;
 }

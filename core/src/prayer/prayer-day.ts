@@ -1,5 +1,5 @@
 import { isRamadan } from '../hijri';
-import { HOUR_MS, MINUTE_MS, type IsoDate } from '../time';
+import { HOUR_MS, MINUTE_MS, offsetMinutes, type IsoDate } from '../time';
 import {
   getCalibration,
   getOffsetSeconds,
@@ -37,6 +37,9 @@ const IMSAK_INTERVAL_MS = 10 * MINUTE_MS;
 const PERLIS_ZONE = 'PLS01';
 /** Substituted during midnight sun and polar night. Its shortest night lasts three hours. */
 const POLAR_FALLBACK_LATITUDE = 64;
+const MINUTES_PER_DEGREE = 4;
+/** A fixed instant, so that daylight saving does not move a time zone's meridian. */
+const MERIDIAN_REFERENCE_INSTANT = Date.UTC(2026, 6, 1);
 /** Keeps Isha before solar midnight and Fajr after it, so that consecutive days never overlap. */
 const MAX_INTERVAL_FROM_DHUHR_MS = 12 * HOUR_MS - MINUTE_MS;
 
@@ -69,13 +72,25 @@ function isOrdered({ fajr, sunrise, dhuhr, asr, maghrib, isha }: DayTimes): bool
   );
 }
 
+/**
+ * Near the poles a time zone spans every longitude, so solar noon can fall at the zone's midnight.
+ * Returns the zone's central meridian if `place` is more than six hours from it.
+ */
+function findSubstituteLongitude({ latitude, longitude, timeZone }: Place): number | undefined {
+  if (Math.abs(latitude) <= POLAR_FALLBACK_LATITUDE) return undefined;
+  const meridian = offsetMinutes(MERIDIAN_REFERENCE_INSTANT, timeZone) / MINUTES_PER_DEGREE;
+  const separation = Math.abs(meridian - longitude);
+  return separation > 90 && separation < 270 ? meridian : undefined;
+}
+
 function calculateTimetableRow(query: SolarQuery): SolarTimes {
   const calibration = getCalibration(query.place, query.method, query.date);
+  const substituteLongitude = findSubstituteLongitude(query.place);
   const times = calculateRoundedTimes(query, calibration);
-  if (isOrdered(times)) return times;
+  if (isOrdered(times) && substituteLongitude === undefined) return times;
   const point = {
     latitude: Math.sign(calibration.point.latitude) * POLAR_FALLBACK_LATITUDE,
-    longitude: calibration.point.longitude,
+    longitude: substituteLongitude ?? calibration.point.longitude,
   };
   return { ...calculateRoundedTimes(query, { ...calibration, point }), isEstimated: true };
 }

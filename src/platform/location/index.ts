@@ -16,13 +16,13 @@ const WATCH_INTERVAL_MS = 60_000;
 export const deviceLocation: DeviceLocation = {
   hasPermission: async () => (await getForegroundPermissionsAsync()).granted,
   requestPermission: async () => (await requestForegroundPermissionsAsync()).granted,
-  async getCoordinates() {
+  async getCoordinates({ mayPrompt }) {
     const position =
       (await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
       // Below High, Android locates by network only, which fails without mobile data.
       (await getCurrentPositionAsync({
         accuracy: Accuracy.High,
-        mayShowUserSettingsDialog: false,
+        mayShowUserSettingsDialog: mayPrompt,
       }));
     return position.coords;
   },

@@ -1,4 +1,11 @@
-import { findHolyCity, getPrayerStatus, type Place, type PrayerStatus } from '@marhala/core/prayer';
+import {
+  findHolyCity,
+  getPrayerStatus,
+  HOLY_CITIES,
+  prayerDay,
+  type Place,
+  type PrayerStatus,
+} from '@marhala/core/prayer';
 import { clockIn, isFriday, MINUTE_MS } from '@marhala/core/time';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,7 +17,7 @@ import { usePrayerSettings } from '../settings/settings-store';
 import { useStrings } from '../strings';
 import { Countdown, RING_MAX_FONT_SCALE } from './countdown';
 
-export interface LivePrayerStatus extends PrayerStatus {
+interface LivePrayerStatus extends PrayerStatus {
   /** The elapsed fraction of the interval from `previous` to `next`. */
   progress: number;
 }
@@ -46,7 +53,9 @@ export function NextPrayerSummary({
 }): ReactNode {
   const t = useStrings();
   const { prayer, date, startsAt, isEstimated } = status.next;
-  const imamName = useImamName(findHolyCity(place), date, prayer);
+  const holyCity = findHolyCity(place);
+  const mosqueStartsAt = holyCity ? prayerDay(HOLY_CITIES[holyCity], date)[prayer] : startsAt;
+  const imamName = useImamName(holyCity, date, prayer);
   const zoneLabel = useForeignZoneLabel(place, startsAt);
   const imamRole = prayer === 'dhuhr' && isFriday(date) ? 'khatib' : 'imam';
   return (
@@ -54,7 +63,7 @@ export function NextPrayerSummary({
       <Row gap="sm" justify="space-between" wrap>
         <Column gap={0} testID="next-prayer" style={styles.summary}>
           <Text variant="eyebrow" color="heroGold" maxFontSizeMultiplier={1.3}>
-            {t('hero.next')}
+            {t(date > status.today ? 'hero.tomorrow' : 'hero.next')}
           </Text>
           <Text variant="headline" color="onHero">
             {getPrayerName(prayer, date)}
@@ -70,6 +79,12 @@ export function NextPrayerSummary({
           </Text>
         </Ring>
       </Row>
+      {mosqueStartsAt !== startsAt && (
+        <HeroNote
+          icon="mosque-outline"
+          text={t('day.mosqueTime', { time: clockIn(mosqueStartsAt, place.timeZone) })}
+        />
+      )}
       {imamName ? (
         <HeroNote icon="account-voice" text={t(`hero.${imamRole}`, { name: imamName })} />
       ) : null}

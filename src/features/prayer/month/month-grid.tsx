@@ -1,8 +1,9 @@
+import { getHijriMonthName } from '@marhala/core/hijri';
 import { PRAYERS } from '@marhala/core/prayer';
 import { isFriday } from '@marhala/core/time';
 import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
-import { useCommon, useFormat } from '@/platform/i18n';
+import { useCommon, useFormat, useLanguage } from '@/platform/i18n';
 import { makeStyles, radius, size, space, Text } from '@/ui';
 import { joinLabels, type RowName } from '../labels';
 import { listColumns, type MonthRow } from './month-table';
@@ -16,7 +17,7 @@ interface MonthGridRowProps {
 /** The width that the date and five times need at the default text size. */
 const MIN_GRID_WIDTH = 320;
 
-/** False when the user's text size leaves no room for columns. Each day is then a paragraph. */
+/** False when the user's text size leaves no room for columns. The times then wrap. */
 function useHasColumns(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return Math.min(width, size.column) >= MIN_GRID_WIDTH * fontScale;
@@ -47,10 +48,12 @@ export const MonthGridRow = memo(function MonthGridRow({
   const common = useCommon();
   const format = useFormat();
   const hasColumns = useHasColumns();
-  const { date, clocks } = row;
+  const language = useLanguage();
+  const { date, hijriDate, clocks } = row;
+  const hijriLabel = `${hijriDate.day} ${getHijriMonthName(hijriDate.month, language)}`;
   const describeTime = (name: RowName): string | undefined =>
     clocks[name] && `${common(`prayer.${name}`)}\u00A0${clocks[name]}`;
-  const description = joinLabels(...listColumns([row]).map(describeTime));
+  const descriptions = listColumns([row]).map(describeTime);
   const primaryColor = isToday ? 'onAccent' : 'text';
   const secondaryColor = isToday ? 'onAccent' : 'muted';
 
@@ -58,7 +61,7 @@ export const MonthGridRow = memo(function MonthGridRow({
     <View
       accessible
       role="group"
-      aria-label={`${format.date(date, 'full')}: ${description}`}
+      aria-label={`${format.date(date, 'full')}: ${descriptions.join(', ')}`}
       onLayout={onLayout}
       style={[styles.day, isFriday(date) && styles.friday, isToday && styles.today]}
     >
@@ -79,18 +82,26 @@ export const MonthGridRow = memo(function MonthGridRow({
               {format.date(date, 'weekday')}
             </Text>
             <Text variant="caption" color={secondaryColor} grow style={styles.details}>
-              {joinLabels(describeTime('imsak'), describeTime('sunrise'))}
+              {joinLabels(hijriLabel, describeTime('imsak'), describeTime('sunrise'))}
             </Text>
           </View>
         </>
       ) : (
-        <View style={styles.details}>
-          <Text variant="heading" color={primaryColor}>
-            {format.date(date, 'weekdayShort')}
+        <View style={styles.wrappedDay}>
+          <Text variant="heading" color={primaryColor} style={styles.wrappedHeading}>
+            {joinLabels(format.date(date, 'weekdayShort'), hijriLabel)}
           </Text>
-          <Text variant="detail" color={primaryColor}>
-            {description}
-          </Text>
+          {descriptions.map((description) => (
+            <Text
+              key={description}
+              variant="detail"
+              color={primaryColor}
+              tabular
+              style={styles.wrappedCell}
+            >
+              {description}
+            </Text>
+          ))}
         </View>
       )}
     </View>
@@ -98,11 +109,14 @@ export const MonthGridRow = memo(function MonthGridRow({
 });
 
 const useStyles = makeStyles(({ color, tint }) => ({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.xs },
   header: { paddingVertical: space.sm, borderRadius: radius.md, backgroundColor: color.inset },
   day: { paddingVertical: space.sm, borderBottomWidth: 1, borderBottomColor: color.line },
   friday: { backgroundColor: tint.accent },
   today: { backgroundColor: color.accent },
-  dateCell: { width: '14%' },
+  dateCell: { width: '13%' },
+  wrappedDay: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.md },
+  wrappedHeading: { width: '100%' },
+  wrappedCell: { minWidth: '50%', paddingEnd: space.sm },
   details: { paddingHorizontal: '2%' },
 }));

@@ -1,4 +1,4 @@
-import { formatHijriDate } from '@marhala/core/hijri';
+import { getHijriMonthName } from '@marhala/core/hijri';
 import { HOLY_CITIES, type Place } from '@marhala/core/prayer';
 import { isIsoDate, utcMidnight } from '@marhala/core/time';
 import { useLocalSearchParams } from 'expo-router';
@@ -40,9 +40,8 @@ function MonthTimetable({
   const rows = useMemo(() => buildMonthRows(place, month, settings), [place, month, settings]);
   const sourceLabel = useSourceLabel(place, firstDate);
   const zoneLabel = useForeignZoneLabel(place, utcMidnight(firstDate));
-  const hijriRange = [rows[0]!, rows.at(-1)!]
-    .map((row) => formatHijriDate(row.hijriDate, language))
-    .join(' – ');
+  const hijriMonths = new Set(rows.map((row) => getHijriMonthName(row.hijriDate.month, language)));
+  const hijriRange = `${[...hijriMonths].join(' – ')} ${rows.at(-1)!.hijriDate.year}`;
 
   const scrollToRow = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     const y = Math.max(0, layout.y - ROWS_ABOVE_TODAY * layout.height);
@@ -56,7 +55,7 @@ function MonthTimetable({
   return (
     <Screen
       title={t('month.title')}
-      subtitle={joinLabels(zoneLabel ?? place.name, sourceLabel)}
+      subtitle={zoneLabel ? `${zoneLabel}\n${sourceLabel}` : joinLabels(place.name, sourceLabel)}
       parent="/prayer"
       scrollRef={scrollRef}
       pinned={
@@ -111,6 +110,6 @@ export function MonthScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pinned: { paddingHorizontal: space.lg, paddingTop: space.xs },
-  table: { gap: 0, padding: 0, overflow: 'hidden' },
+  pinned: { paddingHorizontal: space.sm, paddingTop: space.xs },
+  table: { gap: 0, padding: 0, marginHorizontal: -space.sm, overflow: 'hidden' },
 });

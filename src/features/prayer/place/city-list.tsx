@@ -15,6 +15,7 @@ import {
   Skeleton,
   type IconName,
 } from '@/ui';
+import { selectCity } from './locate';
 import { getPlaceKey, usePlaceStore } from './place-store';
 import type { PlacesModule } from './places-module';
 
@@ -23,7 +24,6 @@ interface CityListProps {
   icon?: IconName;
   /** Supplies the country names. They are omitted until it has loaded. */
   places?: PlacesModule;
-  onSelect(city: Place): void;
 }
 
 const WELL_SIZE = 40;
@@ -45,7 +45,6 @@ export function CityList({
   cities,
   icon = 'map-marker-outline',
   places,
-  onSelect,
 }: CityListProps): ReactNode {
   const language = useLanguage();
   const selectedKey = usePlaceStore(
@@ -64,7 +63,7 @@ export function CityList({
             leading={<CityIcon city={city} icon={icon} />}
             highlighted={isSelected}
             trailing={isSelected ? <Icon name="check-circle" color="accent" /> : undefined}
-            onPress={() => onSelect(city)}
+            onPress={() => selectCity(city)}
           />
         );
       })}

@@ -30,16 +30,20 @@ export function selectCity(place: Place): void {
 
 async function saveCoordinates(coordinates: Coordinates, version: number): Promise<void> {
   const { placeAt } = await loadPlacesModule();
-  if (version === selectionVersion) saveLocatedPlace(placeAt(coordinates));
+  if (version !== selectionVersion) return;
+  saveLocatedPlace(placeAt(coordinates));
+  useLocationStatus.setState({ lastResult: 'located' });
 }
 
 /** Applies a position that the user did not ask for, unless it is within 10 km of the place. */
 export async function handleMovement(coordinates: Coordinates): Promise<void> {
   const { place, isManual } = usePlaceStore.getState();
   if (isManual) return;
-  if (!place || !isSamePlace(place, coordinates))
+  if (place && isSamePlace(place, coordinates)) {
+    useLocationStatus.setState({ lastResult: 'located' });
+  } else {
     await saveCoordinates(coordinates, selectionVersion);
-  useLocationStatus.setState({ lastResult: 'located' });
+  }
 }
 
 export function reportLocationFailure(): void {
@@ -60,7 +64,9 @@ function enforceFixTimeout(task: Promise<void>): Promise<void> {
 /** Updates the place without prompting. Rejects if no position arrives in time. */
 export async function refreshLocation(): Promise<void> {
   if (await deviceLocation.hasPermission()) {
-    await enforceFixTimeout(deviceLocation.getCoordinates().then(handleMovement));
+    await enforceFixTimeout(
+      deviceLocation.getCoordinates({ mayPrompt: false }).then(handleMovement),
+    );
   } else if (usePlaceStore.getState().place) {
     useLocationStatus.setState({ lastResult: 'denied' });
   }
@@ -70,7 +76,9 @@ async function locateWithPrompt(version: number): Promise<LocationResult> {
   try {
     if (!(await deviceLocation.requestPermission())) return 'denied';
     await enforceFixTimeout(
-      deviceLocation.getCoordinates().then((coordinates) => saveCoordinates(coordinates, version)),
+      deviceLocation
+        .getCoordinates({ mayPrompt: true })
+        .then((coordinates) => saveCoordinates(coordinates, version)),
     );
     return 'located';
   } catch {

@@ -15,8 +15,8 @@ import {
 } from '@/ui';
 import { useStrings } from '../strings';
 import { CityList, PlacesFallback } from './city-list';
-import { requestLocation, selectCity, useLocationStatus } from './locate';
-import { getPlace, usePlaceStore } from './place-store';
+import { requestLocation, useLocationStatus } from './locate';
+import { getPlace, getPlaceKey, usePlaceStore } from './place-store';
 import { usePlacesModule, type PlacesModule } from './places-module';
 
 function LocateAction(): ReactNode {
@@ -56,14 +56,13 @@ function LocateAction(): ReactNode {
 interface SearchResultsProps {
   query: string;
   places: PlacesModule;
-  onSelect(city: Place): void;
 }
 
-function SearchResults({ query, places, onSelect }: SearchResultsProps): ReactNode {
+function SearchResults({ query, places }: SearchResultsProps): ReactNode {
   const t = useStrings();
   const deferredQuery = useDeferredValue(query);
   const cities = useMemo(() => places.searchCities(deferredQuery), [places, deferredQuery]);
-  if (cities.length > 0) return <CityList cities={cities} places={places} onSelect={onSelect} />;
+  if (cities.length > 0) return <CityList cities={cities} places={places} />;
   return (
     <StateView
       icon="map-search-outline"
@@ -74,11 +73,37 @@ function SearchResults({ query, places, onSelect }: SearchResultsProps): ReactNo
   );
 }
 
+function Suggestions({ places }: { places?: PlacesModule }): ReactNode {
+  const t = useStrings();
+  const recentCities = usePlaceStore((state) => state.recentCities);
+  const recentKeys = recentCities.map(getPlaceKey);
+  const majorCities = places?.MAJOR_CITIES.filter(
+    (city) => !recentKeys.includes(getPlaceKey(city)),
+  );
+  return (
+    <>
+      <LocateAction />
+      <Section title={t('picker.holyCities')}>
+        <CityList cities={[MAKKAH, MADINAH]} places={places} />
+      </Section>
+      {recentCities.length > 0 && (
+        <Section title={t('picker.recent')}>
+          <CityList cities={recentCities} icon="history" places={places} />
+        </Section>
+      )}
+      {majorCities && (
+        <Section title={t('picker.majorCities')}>
+          <CityList cities={majorCities} icon="city-variant-outline" places={places} />
+        </Section>
+      )}
+    </>
+  );
+}
+
 function PlacePicker({ onClose }: { onClose(): void }): ReactNode {
   const t = useStrings();
   const [query, setQuery] = useState('');
   const { places, hasFailed, retry } = usePlacesModule();
-  const recentCities = usePlaceStore((state) => state.recentCities);
   const isSearching = query.trim() !== '';
 
   // Saving a place closes the picker, whether it is a selected city or a position that arrived.
@@ -91,28 +116,9 @@ function PlacePicker({ onClose }: { onClose(): void }): ReactNode {
       onClose={onClose}
       header={<SearchField label={t('picker.search')} value={query} onChangeText={setQuery} />}
     >
-      {isSearching && places && (
-        <SearchResults query={query} places={places} onSelect={selectCity} />
-      )}
+      {isSearching && places && <SearchResults query={query} places={places} />}
       {isSearching && !places && <PlacesFallback hasFailed={hasFailed} onRetry={retry} />}
-      {!isSearching && (
-        <>
-          <LocateAction />
-          <Section title={t('picker.holyCities')}>
-            <CityList cities={[MAKKAH, MADINAH]} places={places} onSelect={selectCity} />
-          </Section>
-          {recentCities.length > 0 && (
-            <Section title={t('picker.recent')}>
-              <CityList
-                cities={recentCities}
-                icon="history"
-                places={places}
-                onSelect={selectCity}
-              />
-            </Section>
-          )}
-        </>
-      )}
+      {!isSearching && <Suggestions places={places} />}
     </Sheet>
   );
 }

@@ -8,11 +8,12 @@ export const en = {
   },
   hero: {
     next: 'Next prayer',
+    tomorrow: 'Tomorrow',
     remaining: 'to go',
     imam: 'Imam: {{name}}',
     khatib: 'Khatib: {{name}}',
     estimated: 'Estimated for this latitude',
-    missingPlace: 'Prayer times where you are',
+    missingPlace: 'Your prayer times',
     missingPlaceHelp: 'They work even without signal.',
   },
   place: {
@@ -32,6 +33,7 @@ export const en = {
   picker: {
     search: 'Search for a city or town',
     holyCities: 'Holy cities',
+    majorCities: 'Major cities',
     recent: 'Recent',
     denied: 'Location is off for Marhala. Choose your city instead.',
     unavailable: "We couldn't find your location. Check that it is on, or choose your city.",

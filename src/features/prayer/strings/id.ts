@@ -11,11 +11,12 @@ export const id: Translation<typeof en> = {
   },
   hero: {
     next: 'Berikutnya',
+    tomorrow: 'Besok',
     remaining: 'lagi',
     imam: 'Imam: {{name}}',
     khatib: 'Khatib: {{name}}',
     estimated: 'Perkiraan untuk lintang ini',
-    missingPlace: 'Waktu salat di tempat Anda',
+    missingPlace: 'Jadwal salat Anda',
     missingPlaceHelp: 'Tetap berfungsi tanpa sinyal.',
   },
   place: {
@@ -35,6 +36,7 @@ export const id: Translation<typeof en> = {
   picker: {
     search: 'Cari nama kota',
     holyCities: 'Tanah Suci',
+    majorCities: 'Kota besar',
     recent: 'Terakhir dipilih',
     denied: 'Izin lokasi untuk Marhala tidak aktif. Silakan pilih kota Anda.',
     unavailable: 'Lokasi Anda tidak ditemukan. Pastikan lokasi aktif, atau pilih kota Anda.',

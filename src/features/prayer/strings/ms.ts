@@ -11,11 +11,12 @@ export const ms: Translation<typeof en> = {
   },
   hero: {
     next: 'Seterusnya',
+    tomorrow: 'Esok',
     remaining: 'lagi',
     imam: 'Imam: {{name}}',
     khatib: 'Khatib: {{name}}',
     estimated: 'Anggaran bagi latitud ini',
-    missingPlace: 'Waktu solat di tempat anda',
+    missingPlace: 'Waktu solat anda',
     missingPlaceHelp: 'Berfungsi walaupun tiada talian.',
   },
   place: {
@@ -35,6 +36,7 @@ export const ms: Translation<typeof en> = {
   picker: {
     search: 'Cari bandar atau pekan',
     holyCities: 'Tanah Suci',
+    majorCities: 'Bandar utama',
     recent: 'Terkini',
     denied: 'Lokasi tidak dibenarkan untuk Marhala. Sila pilih bandar anda.',
     unavailable: 'Lokasi anda tidak ditemui. Pastikan lokasi dihidupkan, atau pilih bandar anda.',

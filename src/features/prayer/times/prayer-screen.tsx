@@ -83,7 +83,7 @@ function PlaceTimes({ place }: { place: Place }): ReactNode {
       {!city && <StaleLocationBanner place={place} />}
       <Column>
         <PeriodPager
-          title={format.date(date, 'full')}
+          title={`${format.date(date, 'weekdayLong')}, ${format.date(date)}`}
           subtitle={joinLabels(isToday && t('day.today'), hijriLabel)}
           previousLabel={t('day.previous')}
           nextLabel={t('day.following')}
