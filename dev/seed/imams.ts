@@ -3,6 +3,7 @@ import {
   getScheduleId,
   getWeekStart,
   listMosquePrayers,
+  SCHEDULE_PRAYERS,
   SCHEDULES_COLLECTION,
   type ImamSchedule,
 } from '@marhala/core/imams';
