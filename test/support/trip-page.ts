@@ -1,0 +1,118 @@
+import { getButton } from './browser';
+import { createPlan } from './saved-plan';
+
+function serializeUnsentCollection(records) {
+  const mark = { changedFields: [], isReplaced: true, isRejected: false };
+  const state = {
+    records: Object.fromEntries(records.map((record) => [record.id, record])),
+    unsent: Object.fromEntries(records.map(({ id }) => [id, mark])),
+    cursor: 0,
+  };
+  return JSON.stringify({ version: 1, state });
+}
+
+/** Saves plans on the device as the form would for a guest, and opens the Trip tab. */
+export async function openSavedPlans(page, plans) {
+  const entries = [
+    ['account/state/trips', serializeUnsentCollection(plans.map(({ trip }) => trip))],
+    ...plans.map(({ trip, items }) => [
+      `account/state/trips/${trip.id}/items`,
+      serializeUnsentCollection(items),
+    ]),
+  ];
+  await page.addInitScript((storageEntries) => {
+    if (sessionStorage.getItem('hasSavedPlans')) return;
+    sessionStorage.setItem('hasSavedPlans', 'true');
+    for (const [key, value] of storageEntries) localStorage.setItem(key, value);
+  }, entries);
+  await page.goto('/trip');
+}
+
+export async function openNewPlan(page, overrides) {
+  const plan = createPlan(overrides);
+  await openSavedPlans(page, [plan]);
+  return plan;
+}
+
+export const getDayTab = (page, day) =>
+  page.getByRole('tab', { name: new RegExp(`^(Day|Hari) ${day},`) });
+
+export const getItemCard = (page, text) =>
+  page
+    .getByRole('listitem')
+    .getByRole('button')
+    .filter({ has: page.getByText(text, { exact: true }) });
+
+/** The topmost sheet or dialog. */
+export const getSheet = (page) => page.getByRole('dialog').last();
+
+/** The strip renders only the days near the selected one, so a distant day takes several steps. */
+export async function openDay(page, day) {
+  const dayTabs = page.getByRole('tab', { name: /^(Day|Hari) \d+,/ });
+  await dayTabs.first().waitFor();
+  while ((await getDayTab(page, day).count()) === 0) {
+    const firstDay = Number((await dayTabs.first().getAttribute('aria-label')).match(/\d+/)[0]);
+    await (day < firstDay ? dayTabs.first() : dayTabs.last()).click();
+  }
+  await getDayTab(page, day).click();
+}
+
+/** Picks dates in the open calendar, which renders later months as it is scrolled. */
+export async function pickDates(page, ...dates) {
+  for (const date of dates) {
+    const [year, month, day] = date.split('-').map(Number);
+    const dayButton = page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`);
+    while ((await dayButton.count()) === 0) {
+      await page
+        .getByTestId(/^react-native-paper-dates-day-/)
+        .last()
+        .scrollIntoViewIfNeeded();
+    }
+    await dayButton.click();
+  }
+  await page.getByTestId('react-native-paper-dates-save').click();
+}
+
+export async function pickTime(page, time) {
+  await getButton(page, 'toggle keyboard').click();
+  for (const [index, digits] of time.split(':').entries()) {
+    const input = getSheet(page).locator('input').nth(index);
+    // Focus reformats the input's value, so it must happen before the fill.
+    await input.click();
+    await input.fill(digits);
+  }
+  await getButton(getSheet(page), 'Done').click();
+}
+
+export async function addCustomItem(page, title, time) {
+  await getButton(page, 'Add').click();
+  await page.getByRole('button', { name: /^Something of my own/ }).click();
+  await page.getByLabel('Title').fill(title);
+  if (time) {
+    await page.getByRole('button', { name: /^Time:/ }).click();
+    await pickTime(page, time);
+  }
+  await getButton(page, 'Save').click();
+}
+
+export async function saveNote(page, title, note) {
+  await getItemCard(page, title).first().click();
+  await getButton(page, 'Edit').click();
+  await page.getByLabel('Note').fill(note);
+  await getButton(page, 'Save').click();
+}
+
+/** Opens the preview of a change of dates. */
+export async function previewNewDates(page, arrival, departure) {
+  await getButton(page, 'Trip options').click();
+  await getButton(page, /^Change trip/).click();
+  await getButton(page, /^Arrival and departure/).click();
+  await pickDates(page, arrival, departure);
+  await getButton(page, 'Preview changes').click();
+}
+
+export async function changeDates(page, arrival, departure) {
+  await previewNewDates(page, arrival, departure);
+  await getButton(page, 'Apply changes').click();
+  await getButton(page, 'Trip options').waitFor();
+}
