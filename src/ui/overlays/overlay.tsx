@@ -1,5 +1,6 @@
 import { Fragment, useEffect, useId, useState, type ReactNode } from 'react';
 import {
+  AccessibilityInfo,
   Animated,
   KeyboardAvoidingView,
   Modal,
@@ -48,6 +49,9 @@ export function Overlay({ label, place, onClose, style, children }: OverlayProps
   useEffect(() => {
     const rise = Animated.spring(translateY, { toValue: 0, overshootClamping: true, ...entrance });
     rise.start();
+    void AccessibilityInfo.isReduceMotionEnabled().then((isEnabled) => {
+      if (isEnabled) translateY.setValue(0);
+    });
     return () => rise.stop();
   }, [translateY]);
 
