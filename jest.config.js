@@ -15,6 +15,10 @@ function onPhone(platform) {
     testPathIgnorePatterns: ['/node_modules/', `\\.(?!${platform})(ios|android)\\.test\\.`],
     modulePathIgnorePatterns: inNode.modulePathIgnorePatterns,
     transform: { ...preset.transform, '\\.txt$': '<rootDir>/test/support/text-asset-transform.js' },
+    // The React Native build of nanoid, which `ics` imports, is an ES module.
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(nanoid|'),
+    ),
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/phone-setup.ts'],

@@ -29,7 +29,10 @@ async function openDayOfItem(page, itemId, overrides) {
 async function dragRow(page, fromIndex, toIndex) {
   const handles = page.getByTestId('drag-handle');
   // The grid accepts a drag only after it has measured its rows and positioned them absolutely.
-  await page.locator('[style*="position: absolute"][style*="width"]', { has: handles }).first().waitFor();
+  await page
+    .locator('[style*="position: absolute"][style*="width"]', { has: handles })
+    .first()
+    .waitFor();
   await handles.nth(fromIndex).hover();
   const target = await handles.nth(toIndex).boundingBox();
   await page.mouse.down();
@@ -50,7 +53,9 @@ test('an edited title, time, length and note survive a restart', async ({ page }
   await expect(getVisibleText(page, 'Saved', { exact: true })).toBeVisible();
   await page.reload();
   await openDay(page, day);
-  await expect(getItemCard(page, '<b>Uhud</b> {{day}}')).toHaveText(/07:00 – 08:15.*Bus at gate 25/);
+  await expect(getItemCard(page, '<b>Uhud</b> {{day}}')).toHaveText(
+    /07:00 – 08:15.*Bus at gate 25/,
+  );
 });
 
 test('closing the editor with typed text asks first', async ({ page }) => {
@@ -138,7 +143,8 @@ test.describe('reordering', () => {
     await dragRow(page, 0, 1);
     await expect(getButton(page, 'Undo last change')).toBeVisible();
     await getButton(page, 'Done').click();
-    const readStartTime = async (title) => (await getItemCard(page, title).textContent()).slice(0, 5);
+    const readStartTime = async (title) =>
+      (await getItemCard(page, title).textContent()).slice(0, 5);
     const startTimes = [await readStartTime(QIBLATAYN), await readStartTime(UHUD)];
     expect(startTimes).toEqual(startTimes.toSorted());
   });
@@ -150,7 +156,9 @@ test.describe('reordering', () => {
     await expect(page.getByRole('status')).toHaveText(/The rites keep their order/);
   });
 
-  test('the order, with an untimed item, holds after a restart in the plan, the shared text and Home', async ({ page }) => {
+  test('the order, with an untimed item, holds after a restart in the plan, the shared text and Home', async ({
+    page,
+  }) => {
     const { day } = await openDayOfItem(page, 'visit-uhud');
     await addCustomItem(page, 'Buy water');
     await getButton(page, 'Reorder').click();
@@ -164,7 +172,9 @@ test.describe('reordering', () => {
     await expect(page.getByRole('list')).toHaveText(expectedOrder);
     await getButton(page, 'Share').click();
     await getButton(page, /^The whole trip/).click();
-    await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toMatch(expectedOrder);
+    await expect
+      .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+      .toMatch(expectedOrder);
     await page.getByRole('tab', { name: 'Home' }).click();
     await expect(getButton(page, /^Your Umrah/)).toHaveText(/NextBuy water/);
   });

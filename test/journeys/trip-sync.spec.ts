@@ -1,5 +1,12 @@
 import { createUser, db } from '../support/backend';
-import { expect, getButton, getVisibleText, restartOffline, signIn, test } from '../support/browser';
+import {
+  expect,
+  getButton,
+  getVisibleText,
+  restartOffline,
+  signIn,
+  test,
+} from '../support/browser';
 import { createPlan } from '../support/saved-plan';
 import {
   addCustomItem,
@@ -16,7 +23,9 @@ const PAST_TRIP = { arrival: '2025-01-06' };
 
 async function waitUntilSynced(page) {
   await page.getByRole('tab', { name: 'Overview' }).click();
-  await expect(getVisibleText(page, 'Saved to your account', { exact: true })).toBeVisible({ timeout: 60_000 });
+  await expect(getVisibleText(page, 'Saved to your account', { exact: true })).toBeVisible({
+    timeout: 60_000,
+  });
 }
 
 async function signInWithPlan(page, plan = createPlan(PAST_TRIP)) {
@@ -70,7 +79,13 @@ test('signing out with unsent edits warns that they will be lost', async ({ page
 
 test('200 edits made offline across 20 restarts each reach the server once', async ({ page }) => {
   test.setTimeout(600_000);
-  const plan = createPlan({ ...PAST_TRIP, arrival: '2024-10-07', meccaNights: 70, medinaNights: 0, pace: 'intensive' });
+  const plan = createPlan({
+    ...PAST_TRIP,
+    arrival: '2024-10-07',
+    meccaNights: 70,
+    medinaNights: 0,
+    pace: 'intensive',
+  });
   const { itemCollection } = await signInWithPlan(page, plan);
   await waitUntilSynced(page);
   const writtenIds = [];
@@ -132,13 +147,20 @@ test.describe('two devices', () => {
     await addCustomItem(page, 'Buy water');
     await getButton(page, 'Reorder').click();
     await getButton(page, 'Move up: Buy water').click();
-    await getButton(page, /^Move down/).first().click();
+    await getButton(page, /^Move down/)
+      .first()
+      .click();
     await getButton(page, 'Done').click();
     await openDay(secondPage, 3);
-    await expect(secondPage.getByRole('list')).toHaveText(await page.getByRole('list').textContent());
+    await expect(secondPage.getByRole('list')).toHaveText(
+      await page.getByRole('list').textContent(),
+    );
   });
 
-  test('that both change the trip offline end with one plan and every edit', async ({ page, openSecondDevice }) => {
+  test('that both change the trip offline end with one plan and every edit', async ({
+    page,
+    openSecondDevice,
+  }) => {
     const { secondPage } = await openTwoSyncedDevices(page, openSecondDevice);
     const reconnect = await restartOffline(secondPage);
     await changeDates(page, '2025-01-06', '2025-01-20');
@@ -153,7 +175,9 @@ test.describe('two devices', () => {
     for (const device of [page, secondPage]) {
       await expect(getVisibleText(device, '7 Jan – 13 Jan 2025')).toBeVisible();
       await expect(getButton(device, 'Dinner with Aisyah')).toBeVisible();
-      await expect(getVisibleText(device, `${expectedVisitCount} visits`, { exact: true })).toBeVisible();
+      await expect(
+        getVisibleText(device, `${expectedVisitCount} visits`, { exact: true }),
+      ).toBeVisible();
     }
   });
 

@@ -28,7 +28,9 @@ async function openFormWithDates(page, arrival, departure, path = '/trip/new') {
 async function openPlanDuringItem(page, itemId, overrides) {
   const plan = createPlan(overrides);
   const item = plan.items.find(({ id }) => id === itemId);
-  const start = Date.parse(`${getDayDate(plan.trip, item.day + item.dayOffset)}T${item.time}+03:00`);
+  const start = Date.parse(
+    `${getDayDate(plan.trip, item.day + item.dayOffset)}T${item.time}+03:00`,
+  );
   await page.clock.setSystemTime(start + 5 * 60_000);
   await openSavedPlans(page, [plan]);
   return { ...plan, item };
@@ -101,7 +103,11 @@ for (const [index, timezoneId] of TIME_ZONES.entries()) {
       await expect(getVisibleText(page, '3 nights, 4 days')).toBeVisible();
     });
 
-    test('dates and times are the same after a restart in another zone', async ({ page, context, openSecondDevice }) => {
+    test('dates and times are the same after a restart in another zone', async ({
+      page,
+      context,
+      openSecondDevice,
+    }) => {
       await openFormWithDates(page, '2027-03-01', '2027-03-04');
       await getButton(page, 'Create my plan').click();
       await openDay(page, 1);
@@ -111,7 +117,10 @@ for (const [index, timezoneId] of TIME_ZONES.entries()) {
       await expect(getItemCard(page, 'Take medicine')).toBeVisible();
 
       const storageState = await context.storageState();
-      const restarted = await openSecondDevice({ storageState, timezoneId: TIME_ZONES.at(index - 1) });
+      const restarted = await openSecondDevice({
+        storageState,
+        timezoneId: TIME_ZONES.at(index - 1),
+      });
       await restarted.goto('/trip');
       await expect(getVisibleText(restarted, '1 Mar – 4 Mar 2027')).toBeVisible();
       await openDay(restarted, 1);
@@ -163,7 +172,9 @@ test.describe('during the trip', () => {
     const { items, item } = await openPlanDuringItem(page, 'visit-uhud');
     const nextTitle = getItemTitle(items[items.indexOf(item) + 1], 'en');
     await page.getByRole('tab', { name: 'Home' }).click();
-    await expect(getButton(page, /^Your Umrah/)).toHaveText(new RegExp(`Now.*Uhud.*Next.*${nextTitle}`));
+    await expect(getButton(page, /^Your Umrah/)).toHaveText(
+      new RegExp(`Now.*Uhud.*Next.*${nextTitle}`),
+    );
   });
 
   test('a ticked item stays ticked after a restart', async ({ page }) => {

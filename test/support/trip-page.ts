@@ -1,4 +1,4 @@
-import { getButton } from './browser';
+import { expect, getButton } from './browser';
 import { createPlan } from './saved-plan';
 
 function serializeUnsentCollection(records) {
@@ -25,6 +25,8 @@ export async function openSavedPlans(page, plans) {
     sessionStorage.setItem('hasSavedPlans', 'true');
     for (const [key, value] of storageEntries) localStorage.setItem(key, value);
   }, entries);
+  // A click on a sheet that is still rising can start on one row and end on another.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto('/trip');
 }
 
@@ -49,16 +51,21 @@ export const getSheet = (page) => page.getByRole('dialog').last();
 /** The strip renders only the days near the selected one, so a distant day takes several steps. */
 export async function openDay(page, day) {
   const dayTabs = page.getByRole('tab', { name: /^(Day|Hari) \d+,/ });
-  await dayTabs.first().waitFor();
-  while ((await getDayTab(page, day).count()) === 0) {
-    const firstDay = Number((await dayTabs.first().getAttribute('aria-label')).match(/\d+/)[0]);
-    await (day < firstDay ? dayTabs.first() : dayTabs.last()).click();
-  }
-  await getDayTab(page, day).click();
+  await expect(async () => {
+    const labels = await dayTabs.evaluateAll((tabs) => tabs.map((tab) => tab.ariaLabel));
+    const renderedDays = labels.map((label) => Number(label.match(/\d+/)[0]));
+    expect(renderedDays).not.toEqual([]);
+    const nearestDay = Math.min(Math.max(day, renderedDays[0]), renderedDays.at(-1));
+    await getDayTab(page, nearestDay).click({ timeout: 3_000 });
+    await expect(getDayTab(page, day)).toHaveAttribute('aria-selected', 'true', { timeout: 500 });
+  }).toPass({ intervals: [100], timeout: 60_000 });
 }
 
 /** Picks dates in the open calendar, which renders later months as it is scrolled. */
 export async function pickDates(page, ...dates) {
+  // The calendar gets its dialog role only when it has finished sliding in.
+  const doneButton = page.getByRole('dialog').getByTestId('react-native-paper-dates-save');
+  await doneButton.waitFor();
   for (const date of dates) {
     const [year, month, day] = date.split('-').map(Number);
     const dayButton = page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`);
@@ -70,7 +77,7 @@ export async function pickDates(page, ...dates) {
     }
     await dayButton.click();
   }
-  await page.getByTestId('react-native-paper-dates-save').click();
+  await doneButton.click();
 }
 
 export async function pickTime(page, time) {

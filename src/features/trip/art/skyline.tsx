@@ -34,7 +34,7 @@ export function Skyline({ city, children }: { city: City; children?: ReactNode }
 }
 
 const styles = StyleSheet.create({
-  bleed: { marginTop: -space.sm, marginHorizontal: -HERO_PADDING, marginBottom: -HERO_PADDING },
+  bleed: { marginTop: -space.xs, marginHorizontal: -HERO_PADDING, marginBottom: -HERO_PADDING },
   scene: { width: '100%', aspectRatio: SCENE_WIDTH / SCENE_HEIGHT },
   landmark: { position: 'absolute', start: 0, end: 0, bottom: -5, alignItems: 'center' },
 });

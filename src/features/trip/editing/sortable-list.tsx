@@ -30,6 +30,7 @@ export function SortableList({ rows, onReorder }: SortableListProps): ReactNode 
           overDrag="vertical"
           activeItemScale={1.03}
           dragActivationDelay={0}
+          dragActivationFailOffset={size.touch}
           scrollableRef={scrollRef}
           onDragStart={haptics.count}
           onDragEnd={({ indexToKey, fromIndex, toIndex }) => {

@@ -3,7 +3,7 @@ import type { TripChangePreview } from '@marhala/core/trip-edits';
 import { getDayDate, getItemTitle } from '@marhala/core/trip-summary';
 import type { ReactNode } from 'react';
 import { useFormat, useLanguage } from '@/platform/i18n';
-import { Banner, Button, GroupedList, Hero, ListRow, Section, Sheet, Text } from '@/ui';
+import { Banner, Button, Column, GroupedList, Hero, ListRow, Section, Sheet, Text } from '@/ui';
 import { formatStays } from '../format-stays';
 import { getItemAppearance } from '../icons';
 import { useStrings } from '../strings';
@@ -40,12 +40,15 @@ export function ChangePreviewSheet({
       footer={<Button label={t('preview.apply')} onPress={onApply} />}
     >
       <Hero>
-        <Text variant="title" color="onHero">
-          {format.dateRange(trip.arrival, trip.departure)}
-        </Text>
-        <Text color="onHeroSoft">
-          {[...formatStays(trip, language), t(`pace.${trip.pace}`)].join(' · ')}
-        </Text>
+        <Column gap="xxs">
+          <Text variant="eyebrow" color="heroGold">
+            {t(`pace.${trip.pace}`)}
+          </Text>
+          <Text variant="title" color="onHero">
+            {format.dateRange(trip.arrival, trip.departure)}
+          </Text>
+          <Text color="onHeroSoft">{formatStays(trip, language).join(' · ')}</Text>
+        </Column>
       </Hero>
       {groups.length === 0 && <Banner message={t('preview.sameVisits')} />}
       {groups.map((group) => (

@@ -21,7 +21,7 @@ const KEY_DAY_APPEARANCES: Record<KeyDay['code'], { icon: IconName; tone: Tone }
   arrival: { icon: 'airplane-landing', tone: 'info' },
   umrah: { icon: 'rotate-left', tone: 'gold' },
   rawdah: { icon: 'flower-outline', tone: 'accent' },
-  transfer: { icon: 'map-marker-path', tone: 'info' },
+  transfer: { icon: 'road-variant', tone: 'info' },
   jumuah: { icon: 'mosque', tone: 'accent' },
   eid: { icon: 'star-crescent', tone: 'violet' },
   farewellTawaf: { icon: 'rotate-left', tone: 'gold' },
@@ -73,7 +73,7 @@ function KeyDays({ keyDays }: { keyDays: KeyDay[] }): ReactNode {
             key={`${code}-${itemId}`}
             {...KEY_DAY_APPEARANCES[code]}
             title={getKeyDayText(code, language)}
-            detail={`${t('dayNumber', { day })} · ${format.date(date, 'weekdayShort')}`}
+            value={format.date(date, 'weekdayShort')}
             onPress={() => selectPage(day)}
           />
         ))}

@@ -49,7 +49,6 @@ export function DayHero({ dayView, currentTime }: DayHeroProps): ReactNode {
         </Text>
       </Column>
       <Row gap="sm" wrap>
-        {currentTime ? <Badge tone="glass" icon="calendar-today" label={t('day.today')} /> : null}
         <Badge tone="glass" icon={LOAD_ICONS[load]} label={getLoadText(load, language)} />
         {visitCount > 0 && (
           <Badge

@@ -58,7 +58,14 @@ function Timeline({ plan, dayView, progress, onOpenItem }: DayPageProps): ReactN
       {dayView.entries.map((entry, index) => {
         const position = { isFirst: index === 0, isLast: index === dayView.entries.length - 1 };
         if (entry.type === 'prayer')
-          return <PrayerRow key={entry.key} entry={entry} {...position} />;
+          return (
+            <PrayerRow
+              key={entry.key}
+              entry={entry}
+              showsCity={dayView.type === 'transfer'}
+              {...position}
+            />
+          );
         if (entry.type === 'travel')
           return <TravelRow key={entry.key} entry={entry} {...position} />;
         const { item, group } = entry;

@@ -9,7 +9,7 @@ import { OVERVIEW_PAGE, selectPage } from '../store/selection';
 import { useStrings } from '../strings';
 import type { en } from '../strings/en';
 
-const CELL_WIDTH = 60;
+const CELL_WIDTH = 62;
 const OVERVIEW_CELL_WIDTH = 72;
 const CELL_GAP = 6;
 const MAX_FONT_SCALE = 1.4;
@@ -64,7 +64,7 @@ const DayCell = memo(function DayCell({
         color={isSelected ? 'onAccent' : 'muted'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
-        {format.date(date, 'weekday')}
+        {isToday ? t('day.today') : format.date(date, 'weekday')}
       </Text>
       <Text variant="title" color={isSelected ? 'onAccent' : 'text'}>
         {Number(date.slice(-2))}
@@ -99,8 +99,9 @@ export function DayStrip({ days, pageIndex, today }: DayStripProps): ReactNode {
   const isOverview = pageIndex === OVERVIEW_PAGE;
 
   useEffect(() => {
-    const offset = Math.max(0, (pageIndex - 0.5) * stride - listWidth / 2);
-    listRef.current?.scrollToOffset({ offset });
+    const leadingCellCount = Math.floor((listWidth / stride - 1) / 2);
+    const firstVisibleIndex = Math.max(0, pageIndex - 1 - leadingCellCount);
+    listRef.current?.scrollToOffset({ offset: firstVisibleIndex * stride });
   }, [pageIndex, stride, listWidth]);
 
   return (

@@ -1,5 +1,6 @@
 import type { ItemEntry } from '@marhala/core/planner';
 import { getItemTitle } from '@marhala/core/trip-summary';
+import { getPlaceText } from '@marhala/core/trip-text';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -59,10 +60,15 @@ export function ItemRow({
           <Text
             variant={isRoutine ? 'bodyStrong' : 'heading'}
             color={item.done ? 'muted' : 'text'}
-            style={[hasCheckbox && styles.besideCheckbox, item.done && styles.doneTitle]}
+            style={hasCheckbox && styles.besideCheckbox}
           >
             {title}
           </Text>
+          {item.placeId && item.reasons.length === 0 && !item.done && (
+            <Text variant="detail" color="muted">
+              {getPlaceText(item.placeId, language).description}
+            </Text>
+          )}
           {!item.done && <ItemAnnotations item={item} warnings={warnings} />}
         </Touchable>
         {item.riteId && (
@@ -121,7 +127,6 @@ const useStyles = makeStyles(({ color, tint }) => ({
     columnGap: space.sm,
   },
   besideCheckbox: { marginEnd: space.xxl },
-  doneTitle: { textDecorationLine: 'line-through' },
   guideLink: {
     minHeight: size.touch,
     flexDirection: 'row',

@@ -2,12 +2,13 @@ import type { PrayerEntry, TravelEntry } from '@marhala/core/planner';
 import { getTravelText } from '@marhala/core/trip-text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { TIME_ICONS } from '@/features/prayer';
 import { useCommon, useLanguage } from '@/platform/i18n';
 import { Icon, makeStyles, radius, space, Text } from '@/ui';
 import { useStrings } from '../strings';
 
 export const MARKER_SIZE = 36;
-const SMALL_MARKER_SIZE = 24;
+const SMALL_MARKER_SIZE = 28;
 /** From the top of a row to the centre of its marker. */
 const MARKER_CENTER = space.xs + MARKER_SIZE / 2;
 
@@ -32,12 +33,18 @@ export function TimelineRow({ marker, isFirst, isLast, children }: TimelineRowPr
   );
 }
 
-export function PrayerRow({ entry, ...position }: RowPosition & { entry: PrayerEntry }): ReactNode {
+interface PrayerRowProps extends RowPosition {
+  entry: PrayerEntry;
+  /** For the transfer day, which has prayers in both cities. */
+  showsCity: boolean;
+}
+
+export function PrayerRow({ entry, showsCity, ...position }: PrayerRowProps): ReactNode {
   const common = useCommon();
   const styles = useStyles();
   const marker = (
     <View style={styles.smallMarker}>
-      <Icon name="octagram" size={20} color="trim" />
+      <Icon name={TIME_ICONS[entry.prayer === 'jumuah' ? 'dhuhr' : entry.prayer]} color="gold" />
     </View>
   );
   return (
@@ -50,6 +57,11 @@ export function PrayerRow({ entry, ...position }: RowPosition & { entry: PrayerE
           {common(`prayer.${entry.prayer}`)}
         </Text>
         <View style={styles.divider} />
+        {showsCity && (
+          <Text variant="caption" color="muted">
+            {common(`city.${entry.city}`)}
+          </Text>
+        )}
       </View>
     </TimelineRow>
   );
@@ -86,7 +98,8 @@ const useStyles = makeStyles(({ color }) => ({
     bottom: 0,
     start: MARKER_SIZE / 2 - 1,
     width: 2,
-    backgroundColor: color.line,
+    backgroundColor: color.outline,
+    opacity: 0.35,
   },
   firstLine: { top: MARKER_CENTER },
   lastLine: { height: MARKER_CENTER },
@@ -102,8 +115,10 @@ const useStyles = makeStyles(({ color }) => ({
   text: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.md,
+    alignContent: 'center',
+    columnGap: space.md,
     paddingStart: space.md + space.xxs,
   },
   divider: { flex: 1, height: 1, backgroundColor: color.trim, opacity: 0.35 },

@@ -1,3 +1,4 @@
+import '@/platform/crypto-polyfill';
 import type { DayView } from '@marhala/core/planner';
 import { createCalendar } from '@marhala/core/trip-export';
 import type { ReactNode } from 'react';

@@ -46,6 +46,11 @@ test("dropping a suggestion does not remove another device's edit", () => {
   expect(mergeVersions({ localVersions: [undefined], remote: WITH_NOTE })).toEqual(WITH_NOTE);
 });
 
+test("a regenerated suggestion does not clear another device's tick", () => {
+  const localVersions = [{ ...SUGGESTION, plannedAt: 2 }];
+  expect(mergeVersions({ localVersions, remote: { ...SUGGESTION, done: true } }).done).toBe(true);
+});
+
 test('an edit survives when another device dropped the suggestion', () => {
   expect(mergeVersions({ localVersions: [WITH_NOTE], remote: undefined })).toEqual(WITH_NOTE);
 });

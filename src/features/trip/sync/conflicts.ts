@@ -17,7 +17,7 @@ export const resolveItemConflict: ConflictResolver<SavedItem> = ({ local, remote
   const isLocalUserEdit =
     isUserEdited(local) || mark.changedFields.some((field) => ['origin', 'done'].includes(field));
   const isRegenerated = mark.isReplaced || mark.changedFields.includes('plannedAt');
-  if (!isLocalUserEdit && isRegenerated && isUserEdited(remote)) return remote;
+  if (!isLocalUserEdit && isUserEdited(remote)) return remote;
   if (isRegenerated || !local || !remote) return local;
   const localChanges = Object.entries(local).filter(([field]) =>
     mark.changedFields.includes(field),
