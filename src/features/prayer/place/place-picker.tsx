@@ -1,4 +1,4 @@
-import { MADINAH, MAKKAH, type Place } from '@marhala/core/prayer';
+import { MADINAH, MAKKAH } from '@marhala/core/prayer';
 import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useCommon } from '@/platform/i18n';
 import { deviceLocation } from '@/platform/location';

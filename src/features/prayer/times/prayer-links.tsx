@@ -1,11 +1,11 @@
-import type { HolyCity } from '@marhala/core/prayer';
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { localNotifications } from '@/platform/notifications';
 import { GroupedList, ListRow, Section } from '@/ui';
 import { useAlertSettings, useAlertStatus } from '../alerts/alert-store';
 import { useMethodSummary } from '../labels';
 import { useStrings } from '../strings';
+import { useViewStore } from './view-store';
 
 function useAlertSummary(): string {
   const t = useStrings();
@@ -17,8 +17,12 @@ function useAlertSummary(): string {
   return permission && permission !== 'granted' ? t('alerts.denied') : t('alerts.on', { count });
 }
 
-/** `city` is the holy city on screen, or undefined for the user's own place. */
-export const PrayerLinks = memo(function PrayerLinks({ city }: { city?: HolyCity }): ReactNode {
+function openMonthScreen(): void {
+  const { city } = useViewStore.getState();
+  router.navigate(city ? `/prayer/month?city=${city}` : '/prayer/month');
+}
+
+export function PrayerLinks(): ReactNode {
   const t = useStrings();
   const alertSummary = useAlertSummary();
   const methodSummary = useMethodSummary();
@@ -29,7 +33,7 @@ export const PrayerLinks = memo(function PrayerLinks({ city }: { city?: HolyCity
           icon="calendar-month-outline"
           title={t('month.title')}
           detail={t('month.summary')}
-          onPress={() => router.navigate(city ? `/prayer/month?city=${city}` : '/prayer/month')}
+          onPress={openMonthScreen}
         />
         <ListRow
           icon="bell-outline"
@@ -55,4 +59,4 @@ export const PrayerLinks = memo(function PrayerLinks({ city }: { city?: HolyCity
       </GroupedList>
     </Section>
   );
-});
+}

@@ -1,4 +1,10 @@
-import { findHolyCity, HOLY_CITIES, type HolyCity, type Place } from '@marhala/core/prayer';
+import {
+  findHolyCity,
+  HOLY_CITIES,
+  type HolyCity,
+  type Place,
+  type PrayerStatus,
+} from '@marhala/core/prayer';
 import { addDays, type IsoDate } from '@marhala/core/time';
 import { router } from 'expo-router';
 import { memo, useDeferredValue, type ReactNode } from 'react';
@@ -62,63 +68,89 @@ function HeroAccessory({ city }: { city?: HolyCity }): ReactNode {
   );
 }
 
-function PlaceTimes({ place }: { place: Place }): ReactNode {
+function DaySection({ place, status }: { place: Place; status: PrayerStatus }): ReactNode {
   const t = useStrings();
   const format = useFormat();
-  const { city, selectedDate } = useViewStore();
   const { hijriOffsetDays } = usePrayerSettings();
-  const status = usePrayerStatus(place);
-  const date = selectedDate ?? status.today;
+  const date = useViewStore((view) => view.selectedDate) ?? status.today;
   const isToday = date === status.today;
   const hijriLabel = useHijriLabel(date);
   const selectDate = (newDate: IsoDate): void =>
     useViewStore.setState({ selectedDate: newDate === status.today ? undefined : newDate });
 
   return (
+    <Column>
+      <PeriodPager
+        title={`${format.date(date, 'weekdayLong')}, ${format.date(date)}`}
+        subtitle={joinLabels(isToday && t('day.today'), hijriLabel)}
+        previousLabel={t('day.previous')}
+        nextLabel={t('day.following')}
+        onStep={(direction) => selectDate(addDays(date, direction))}
+      />
+      {!isToday && (
+        <Button
+          compact
+          variant="tonal"
+          icon="calendar-today"
+          label={t('day.backToToday')}
+          onPress={() => selectDate(status.today)}
+        />
+      )}
+      <DayTimes place={place} date={date} status={status} />
+      <Text variant="caption" color="muted" center>
+        {joinLabels(t('day.calendar'), hijriOffsetDays !== 0 && t('source.adjusted'))}
+      </Text>
+    </Column>
+  );
+}
+
+function PlaceTimes({ place, city }: { place: Place; city?: HolyCity }): ReactNode {
+  const status = usePrayerStatus(place);
+  return (
     <>
       <Hero>
-        <PlaceHeading place={place} date={date} trailing={<HeroAccessory city={city} />} />
+        <PlaceHeading place={place} date={status.today} trailing={<HeroAccessory city={city} />} />
         <NextPrayerSummary place={place} status={status} />
       </Hero>
       {!city && <StaleLocationBanner place={place} />}
-      <Column>
-        <PeriodPager
-          title={`${format.date(date, 'weekdayLong')}, ${format.date(date)}`}
-          subtitle={joinLabels(isToday && t('day.today'), hijriLabel)}
-          previousLabel={t('day.previous')}
-          nextLabel={t('day.following')}
-          onStep={(direction) => selectDate(addDays(date, direction))}
-        />
-        {!isToday && (
-          <Button
-            compact
-            variant="tonal"
-            icon="calendar-today"
-            label={t('day.backToToday')}
-            onPress={() => selectDate(status.today)}
-          />
-        )}
-        <DayTimes place={place} date={date} status={status} />
-        <Text variant="caption" color="muted" center>
-          {joinLabels(t('day.calendar'), hijriOffsetDays !== 0 && t('source.adjusted'))}
-        </Text>
-      </Column>
+      <DaySection place={place} status={status} />
+    </>
+  );
+}
+
+/** It is below the fold, so its props are deferred until the prayer times have been drawn. */
+function ImamSection({ city }: { city?: HolyCity }): ReactNode {
+  const deferredCity = useDeferredValue(city);
+  const deferredDate = useDeferredValue(useViewStore((view) => view.selectedDate));
+  return <MemoizedImamSchedule city={deferredCity} date={deferredDate} />;
+}
+
+function PrayerContent(): ReactNode {
+  const t = useStrings();
+  const common = useCommon();
+  const ownPlace = usePlace();
+  const city = useViewStore((view) => view.city);
+  const place = city ? HOLY_CITIES[city] : ownPlace;
+  return (
+    <>
+      <Segments<HolyCity | 'here'>
+        label={t('settings.place')}
+        value={city ?? 'here'}
+        options={[
+          { value: 'here', label: t('screen.here') },
+          { value: 'mecca', label: common('city.mecca') },
+          { value: 'medina', label: common('city.medina') },
+        ]}
+        onChange={(value) => useViewStore.setState({ city: value === 'here' ? undefined : value })}
+      />
+      {place ? <PlaceTimes place={place} city={city} /> : <MissingPlaceView />}
+      <ImamSection city={place ? findHolyCity(place) : undefined} />
     </>
   );
 }
 
 export function PrayerScreen(): ReactNode {
   const t = useStrings();
-  const common = useCommon();
-  const ownPlace = usePlace();
-  const { city, selectedDate } = useViewStore();
-  const place = city ? HOLY_CITIES[city] : ownPlace;
-
-  // The sections below the fold are updated after the times.
-  const imamCity = useDeferredValue(place ? findHolyCity(place) : undefined);
-  const imamDate = useDeferredValue(selectedDate);
-  const linkCity = useDeferredValue(city);
-
   return (
     <Screen
       tab
@@ -132,19 +164,8 @@ export function PrayerScreen(): ReactNode {
         />
       }
     >
-      <Segments<HolyCity | 'here'>
-        label={t('settings.place')}
-        value={city ?? 'here'}
-        options={[
-          { value: 'here', label: t('screen.here') },
-          { value: 'mecca', label: common('city.mecca') },
-          { value: 'medina', label: common('city.medina') },
-        ]}
-        onChange={(value) => useViewStore.setState({ city: value === 'here' ? undefined : value })}
-      />
-      {place ? <PlaceTimes place={place} /> : <MissingPlaceView />}
-      <MemoizedImamSchedule city={imamCity} date={imamDate} />
-      <PrayerLinks city={linkCity} />
+      <PrayerContent />
+      <PrayerLinks />
     </Screen>
   );
 }
