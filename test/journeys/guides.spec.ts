@@ -23,6 +23,7 @@ import {
   test,
 } from '../support/browser';
 import { submitTestCard } from '../support/payments';
+import { openNewPlan } from '../support/trip-page';
 
 /** Pages the calendar forward to the day `dayOffset` days from today, and returns its locator. */
 async function findCalendarDay(page, dayOffset) {
@@ -193,6 +194,14 @@ test("a declined request shows in the pilgrim's activity", async ({ page, openSe
   await expect(page.getByRole('button', { name: /Mutawwif: Ustaz Harun.*Declined/ })).toBeVisible();
 });
 
+test("the trip's checklist shows the booking's status", async ({ page }) => {
+  const [pilgrim, guide] = await Promise.all([createUser(), createGuide()]);
+  await createBooking(pilgrim, guide, 'paid', { dates: getDates(20, 22) });
+  await openNewPlan(page, { arrival: getDate(18) });
+  await signIn(page, pilgrim, '/trip');
+  await expect(page.getByRole('button', { name: /^Mutawwif Confirmed · \d/ })).toBeVisible();
+});
+
 test('staff cancel a confirmed booking from the queue', async ({ page }) => {
   const [pilgrim, guide, staff] = await Promise.all([
     createUser('user', createUniqueId('Siti')),
@@ -235,6 +244,12 @@ test.describe('the list', () => {
     await selectDays(page, 25, 35);
     await getButton(page, /^Search /).click();
     await expect(getGuideCards(page)).toHaveText([/Ismail Waehama/]);
+  });
+
+  test("filters by the trip's dates by default", async ({ page }) => {
+    await openNewPlan(page, { arrival: getDate(205) });
+    await page.goto('/guides');
+    await expect(getGuideCards(page)).toHaveText([/Hafiz Rahman.*Available on your dates/]);
   });
 
   test('offers to clear filters that match nobody', async ({ page }) => {

@@ -1,9 +1,8 @@
 import type { Booking } from '@marhala/core/guides';
 import type { ReactNode } from 'react';
-import { LiveContent, RoleOnly } from '@/features/account';
+import { PagedList, RoleOnly } from '@/features/account';
 import { usePagedQuery } from '@/platform/backend';
-import { useCommon } from '@/platform/i18n';
-import { Button, GroupedList, Screen, StateView } from '@/ui';
+import { GroupedList, Screen, StateView } from '@/ui';
 import { BookingRow } from '../booking-row';
 import { useStrings } from '../strings';
 
@@ -11,7 +10,6 @@ const PAGE_SIZE = 20;
 
 function BookingHistory({ mutawwifId }: { mutawwifId: string }): ReactNode {
   const t = useStrings();
-  const common = useCommon();
   const bookings = usePagedQuery<Booking>({
     path: 'bookings',
     where: [
@@ -22,27 +20,23 @@ function BookingHistory({ mutawwifId }: { mutawwifId: string }): ReactNode {
     limit: PAGE_SIZE,
   });
 
-  function renderRows(rows: Booking[]): ReactNode {
-    if (rows.length === 0) {
-      return (
-        <StateView icon="history" title={t('booking.none')} message={t('console.history.empty')} />
-      );
-    }
-    return (
-      <GroupedList>
-        {rows.map((booking) => (
-          <BookingRow key={booking.id} booking={booking} title={booking.pilgrimName} />
-        ))}
-      </GroupedList>
-    );
-  }
-
   return (
-    <Screen title={t('console.history.title')} parent="/guide-console">
-      <LiveContent live={bookings}>{renderRows}</LiveContent>
-      {bookings.hasMore && (
-        <Button variant="tonal" label={common('action.showMore')} onPress={bookings.loadMore} />
-      )}
+    <Screen title={t('console.history.title')} parent="/guide-console" scroll={false}>
+      <PagedList
+        query={bookings}
+        emptyState={
+          <StateView
+            icon="history"
+            title={t('booking.none')}
+            message={t('console.history.empty')}
+          />
+        }
+        renderItem={(booking) => (
+          <GroupedList>
+            <BookingRow booking={booking} title={booking.pilgrimName} />
+          </GroupedList>
+        )}
+      />
     </Screen>
   );
 }

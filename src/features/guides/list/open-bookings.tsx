@@ -1,11 +1,11 @@
 import { isOpenBooking } from '@marhala/core/guides';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { GroupedList, Section } from '@/ui';
 import { BookingRow } from '../booking-row';
 import { usePilgrimBookings } from '../queries';
 import { useStrings } from '../strings';
 
-export function OpenBookings(): ReactNode {
+export const OpenBookings = memo(function OpenBookings(): ReactNode {
   const t = useStrings();
   const openBookings = usePilgrimBookings().data?.filter(isOpenBooking) ?? [];
   if (openBookings.length === 0) return null;
@@ -18,4 +18,4 @@ export function OpenBookings(): ReactNode {
       </GroupedList>
     </Section>
   );
-}
+});

@@ -1,15 +1,14 @@
 import type { Mutawwif } from '@marhala/core/guides';
 import { useState, type ReactNode } from 'react';
-import { LiveContent, RoleOnly } from '@/features/account';
+import { PagedList, RoleOnly } from '@/features/account';
 import { usePagedQuery, type QuerySpec } from '@/platform/backend';
-import { useCommon } from '@/platform/i18n';
-import { Button, Card, Column, Screen, Segments, StateView } from '@/ui';
+import { Card, Screen, Segments, StateView, Text } from '@/ui';
 import { GuideSummary } from '../list/guide-card';
 import { VERIFIED_GUIDES, WAITING_GUIDES } from '../queries';
 import { useStrings } from '../strings';
 import { VerificationSheet } from './verification-sheet';
 
-const PAGE_SIZE = 50;
+const PAGE_SIZE = 20;
 const TABS = ['waiting', 'verified', 'unlisted'] as const;
 type Tab = (typeof TABS)[number];
 
@@ -27,7 +26,6 @@ const TAB_QUERIES: Record<Tab, QuerySpec> = {
 
 function GuideQueue(): ReactNode {
   const t = useStrings();
-  const common = useCommon();
   const [tab, setTab] = useState<Tab>('waiting');
   const [selectedGuide, setSelectedGuide] = useState<Mutawwif | null>(null);
   const guides = usePagedQuery<Mutawwif>({
@@ -36,37 +34,34 @@ function GuideQueue(): ReactNode {
     limit: PAGE_SIZE,
   });
 
-  function renderGuides(rows: Mutawwif[]): ReactNode {
-    if (rows.length === 0) {
-      return (
-        <StateView
-          icon="account-check-outline"
-          title={t('staff.noGuides')}
-          message={t('staff.noGuidesHelp')}
-        />
-      );
-    }
-    return rows.map((guide) => (
-      <Card key={guide.id} onPress={() => setSelectedGuide(guide)}>
-        <GuideSummary guide={guide} />
-      </Card>
-    ));
-  }
-
   return (
-    <Screen title={t('staff.guides')} parent="/staff">
-      <Segments
-        label={t('staff.status')}
-        options={TABS.map((value) => ({ value, label: t(`staff.${value}`) }))}
-        value={tab}
-        onChange={setTab}
+    <Screen title={t('staff.guides')} parent="/staff" scroll={false}>
+      <PagedList
+        query={guides}
+        header={
+          <Segments
+            label={t('staff.status')}
+            options={TABS.map((value) => ({ value, label: t(`staff.${value}`) }))}
+            value={tab}
+            onChange={setTab}
+          />
+        }
+        emptyState={
+          <StateView
+            icon="account-check-outline"
+            title={t('staff.noGuides')}
+            message={t('staff.noGuidesHelp')}
+          />
+        }
+        renderItem={(guide) => (
+          <Card onPress={() => setSelectedGuide(guide)}>
+            <GuideSummary guide={guide} />
+            <Text variant="detail" color="soft" numberOfLines={2}>
+              {guide.bio}
+            </Text>
+          </Card>
+        )}
       />
-      <Column>
-        <LiveContent live={guides}>{renderGuides}</LiveContent>
-      </Column>
-      {guides.hasMore && (
-        <Button variant="tonal" label={common('action.showMore')} onPress={guides.loadMore} />
-      )}
       {selectedGuide && (
         <VerificationSheet guide={selectedGuide} onClose={() => setSelectedGuide(null)} />
       )}
