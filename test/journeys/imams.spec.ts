@@ -76,6 +76,15 @@ test('an unreadable pasted cell is named, and nothing can be added', async ({ pa
   await expect(getButton(page, 'Add to this week')).toBeDisabled();
 });
 
+test('an oversized paste is rejected with the limit', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openEditor(page, '2024-01-14');
+  await pasteTable(page, '');
+  await page.evaluate(() => navigator.clipboard.writeText('Sunday,Idris,Harun\n'.repeat(100_000)));
+  await page.getByLabel('Copied cells').press('ControlOrMeta+V');
+  await expect(page.getByRole('alert')).toContainText('at most 30,000 characters');
+});
+
 test('a suggested name fills a prayer across the week', async ({ page }) => {
   await saveEntry({ date: '2024-01-28', imamName: 'Sheikh Zakaria' });
   await openEditor(page, '2024-02-11');

@@ -32,6 +32,16 @@ test('a pilgrim who opens a staff link is turned away', async ({ page }) => {
   }
 });
 
+test('a permission-denied result shows the sign-in prompt', async ({ page }) => {
+  await signIn(page, await createUser('staff'));
+  await page.evaluate(() => {
+    const authKeys = Object.keys(localStorage).filter((key) => key.startsWith('firebase:authUser'));
+    authKeys.forEach((key) => localStorage.removeItem(key));
+  });
+  await page.goto('/staff');
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+});
+
 test('the front page counts what is waiting in a queue', async ({ page }) => {
   const { uid } = await createUser();
   const request = await db.collection('duaRequests').add({

@@ -9,6 +9,8 @@ defineScreenTest('Imam schedule', async ({ page, captureScreen, selectLabel }) =
   await page.goto('/imams');
   await getVisibleText(page, '(sample)').first().waitFor();
   await captureScreen('imams');
+  await getVisibleText(page, '(sample)').last().scrollIntoViewIfNeeded();
+  await captureScreen('imams-by-imam');
   await restartOffline(page);
   await getVisibleText(page, '(sample)').first().waitFor();
   await captureScreen('imams-offline');

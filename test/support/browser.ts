@@ -10,7 +10,8 @@ export const inKualaLumpur = { geolocation: KUALA_LUMPUR, permissions: ['geoloca
 function isExpected(message) {
   if (!message.text().startsWith('Failed to load resource')) return false;
   const refusedCall =
-    message.location().url.endsWith('/api') && /status of 40[013]/.test(message.text());
+    /\/api$|:runAggregationQuery/.test(message.location().url) &&
+    /status of 40[013]/.test(message.text());
   return refusedCall || message.text().includes('net::ERR_');
 }
 

@@ -4,7 +4,7 @@ import { isIsoDate } from '@marhala/core/time';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useCommon, useFormat } from '@/platform/i18n';
-import { Column, GroupedList, ListRow, Screen, Section } from '@/ui';
+import { Card, Column, Fact, IconWell, Row, Screen, Section, Text } from '@/ui';
 import { DayHeading } from './day-heading';
 import { DaySchedule } from './day-schedule';
 import { MosqueSegments } from './mosque-segments';
@@ -13,14 +13,28 @@ import { useStrings } from './strings';
 import { useMosqueToday, useSchedulesByMosque } from './use-schedule';
 import { WeekPicker } from './week-picker';
 
-function ImamWeekRow({ imamName, prayers }: ImamWeek): ReactNode {
+function ImamWeekCard({ imamName, prayers }: ImamWeek): ReactNode {
   const common = useCommon();
   const format = useFormat();
-  const lines = prayers.map(({ prayer, dates }) => {
-    const weekdays = dates.map((date) => format.date(date, 'weekday')).join(', ');
-    return `${common(`prayer.${prayer}`)}: ${weekdays}`;
-  });
-  return <ListRow icon="account-voice" title={imamName} detail={lines.join('\n')} />;
+  return (
+    <Card>
+      <Row>
+        <IconWell icon="account-voice" />
+        <Text variant="heading" grow>
+          {imamName}
+        </Text>
+      </Row>
+      <Column gap="xs">
+        {prayers.map(({ prayer, dates }) => (
+          <Fact
+            key={prayer}
+            label={common(`prayer.${prayer}`)}
+            value={dates.map((date) => format.date(date, 'weekday')).join(', ')}
+          />
+        ))}
+      </Column>
+    </Card>
+  );
 }
 
 export function ImamsScreen(): ReactNode {
@@ -46,11 +60,9 @@ export function ImamsScreen(): ReactNode {
       </Column>
       {imamWeeks.length > 0 && (
         <Section title={t('weekByImam')}>
-          <GroupedList>
-            {imamWeeks.map((imamWeek) => (
-              <ImamWeekRow key={imamWeek.imamName} {...imamWeek} />
-            ))}
-          </GroupedList>
+          {imamWeeks.map((imamWeek) => (
+            <ImamWeekCard key={imamWeek.imamName} {...imamWeek} />
+          ))}
         </Section>
       )}
     </Screen>

@@ -93,5 +93,5 @@ export function PrayerRow({
 const useStyles = makeStyles(({ tint }) => ({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
   next: { backgroundColor: tint.accent },
-  timeColumn: { minWidth: 76, maxWidth: '45%' },
+  timeColumn: { minWidth: 80, maxWidth: '45%' },
 }));

@@ -17,6 +17,7 @@ export interface FieldProps
       | 'autoCorrect'
       | 'autoFocus'
       | 'multiline'
+      | 'maxLength'
       | 'editable'
       | 'onBlur'
       | 'onSubmitEditing'

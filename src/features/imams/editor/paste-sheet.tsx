@@ -115,7 +115,8 @@ export function PasteSheet({ onApply, onClose, ...options }: PasteSheetProps): R
         placeholder={t('example')}
         autoCapitalize="none"
         autoCorrect={false}
-        // Laying out an oversized paste would block the UI thread, so only its error is displayed.
+        // An oversized paste would block the UI thread, so it is truncated on entry, then cleared.
+        maxLength={MAX_PASTE_LENGTH + 1}
         value={text.length > MAX_PASTE_LENGTH ? '' : text}
         onChangeText={setText}
       />
