@@ -5,15 +5,11 @@ import {
   listDayNumbers,
   listHeatHours,
 } from '../planner/calendar';
+import { getItemPlace } from '../planner/catalogue/places';
 import { MIN_SLEEP_MINUTES } from '../planner/fixed/types';
-import { findEarliestSlot, hasOverlap } from '../planner/intervals';
-import {
-  createPlanContext,
-  getCityInterval,
-  listNearbySlots,
-  type PlanContext,
-} from '../planner/view/context';
-import { getTravelSpan, type RoutedSlot } from '../planner/view/legs';
+import { findEarliestSlot, isFree } from '../planner/intervals';
+import { listOccupiedIntervals } from '../planner/shape-days';
+import { createPlanContext, getCityInterval, type PlanContext } from '../planner/view/context';
 import {
   getDayOfMinute,
   getItemInterval,
@@ -29,25 +25,34 @@ import { acceptEdit, rejectEdit, type EditResult } from './result';
 
 const POSTPONED_RITE_IDS = ['tawaf', 'sai', 'tahallul'];
 const EARLIEST_START_TIME = '08:00';
-/** Lets four hours of rites follow tarawih. */
-const LATEST_END_TIME = '27:00';
+/** 02:00 on the next date, which lets four hours of rites follow the latest Isha. */
+const LATEST_END_TIME = '26:00';
 
 function listPostponedRites({ getItem }: PlanContext): ItineraryItem[] {
   return POSTPONED_RITE_IDS.flatMap((riteId) => getItem(riteId) ?? []);
 }
 
-/** An untouched suggestion, which Umrah may replace. */
+function isUntouched(item: ItineraryItem): boolean {
+  return item.origin === 'generated' && !item.done;
+}
+
+/** An untouched suggestion that recurs, so that little is lost when Umrah replaces it. */
+function isRoutine(item: ItineraryItem): boolean {
+  const isRecurring =
+    item.kind === 'rest' || item.activity === 'tarawih' || getItemPlace(item)?.repeatable === true;
+  return isRecurring && isUntouched(item);
+}
+
 function isReplaceable(item: ItineraryItem): boolean {
-  const isOptional =
-    item.kind === 'rest' || item.kind === 'visit' || findDayTrip(item) !== undefined;
-  return isOptional && item.origin === 'generated' && !item.done;
+  const isSightseeing = item.kind === 'visit' || findDayTrip(item) !== undefined;
+  return isRoutine(item) || (isSightseeing && isUntouched(item));
 }
 
-function listSpans(slots: readonly RoutedSlot[]): Interval[] {
-  return slots.flatMap((slot) => getTravelSpan(slot) ?? []);
+function listOccupiedTimes(context: PlanContext, items: readonly ItineraryItem[]): Interval[] {
+  return items.flatMap((item) => listOccupiedIntervals(item, context.calendar.trip.limitedWalking));
 }
 
-/** After a full sleep and before leaving: in free time if possible, else in place of suggestions. */
+/** After a full sleep and before leaving Makkah, replacing as little as possible. */
 function findUmrahSlot(context: PlanContext, day: number): Interval | null {
   const { calendar, fixedPlan, getInterval } = context;
   const cityDay = calendar.getDay('mecca', day);
@@ -65,13 +70,23 @@ function findUmrahSlot(context: PlanContext, day: number): Interval | null {
     ),
   };
   const minutes = listPostponedRites(context).reduce((total, rite) => total + rite.minutes, 0);
-  const slots = listNearbySlots(context, day).filter(({ item }) => !isUmrahRite(item));
-  const requiredSpans = listSpans(slots.filter(({ item }) => !isReplaceable(item)));
+  const nearbyItems = [day - 1, day, day + 1]
+    .flatMap(context.getDayItems)
+    .filter((item) => !isUmrahRite(item));
+  const listBusyTimes = (canReplace: (item: ItineraryItem) => boolean): Interval[] =>
+    listOccupiedTimes(
+      context,
+      nearbyItems.filter((item) => !canReplace(item)),
+    );
   const prayersAndHeat = [...listCongregations(cityDay, 0), ...listHeatHours(cityDay)];
   return (
-    findEarliestSlot(window, minutes, [...listSpans(slots), ...prayersAndHeat]) ??
-    findEarliestSlot(window, minutes, [...requiredSpans, ...prayersAndHeat]) ??
-    findEarliestSlot(window, minutes, requiredSpans)
+    findEarliestSlot(window, minutes, [
+      ...listOccupiedTimes(context, nearbyItems),
+      ...prayersAndHeat,
+    ]) ??
+    findEarliestSlot(window, minutes, [...listBusyTimes(isRoutine), ...prayersAndHeat]) ??
+    findEarliestSlot(window, minutes, [...listBusyTimes(isReplaceable), ...prayersAndHeat]) ??
+    findEarliestSlot(window, minutes, listBusyTimes(isReplaceable))
   );
 }
 
@@ -120,11 +135,8 @@ export function postponeUmrah(
     start += rite.minutes;
   }
 
-  const overlappedItems = listNearbySlots(context, day)
-    .filter((slot) => listSpans([slot]).some((span) => hasOverlap(span, umrah)))
-    .map(({ item }) => item);
   const isSuperseded = (item: ItineraryItem): boolean =>
-    overlappedItems.includes(item) ||
+    !isFree(umrah, listOccupiedTimes(context, [item])) ||
     (item.day === day && item.kind === 'visit' && findDayTrip(item) !== undefined) ||
     (item.placeId === 'extra-tawaf' && (item.day ?? 0) <= day);
   const remainingItems = items.filter((item) => !(isReplaceable(item) && isSuperseded(item)));

@@ -112,6 +112,18 @@ function clearAnchors(timedItems: TimedItem[], rules: DayRules): TimedItem[] {
   return result;
 }
 
+/** With no room between two anchored items, an item stays between them and overlaps the later. */
+function confineBetweenAnchors(timedItems: TimedItem[]): TimedItem[] {
+  const result: TimedItem[] = [];
+  for (const [index, current] of timedItems.entries()) {
+    const nextAnchor = timedItems.slice(index).find(({ item }) => isAnchored(item));
+    const earliestStart = Math.min(result.at(-1)?.end ?? -Infinity, nextAnchor?.start ?? Infinity);
+    const start = Math.max(current.start, earliestStart);
+    result.push({ item: current.item, ...createInterval(start, getDuration(current)) });
+  }
+  return result;
+}
+
 function hasSameOrder(a: readonly ItineraryItem[], b: readonly ItineraryItem[]): boolean {
   return a.every((item, index) => item === b[index]);
 }
@@ -127,7 +139,7 @@ function retimeItems(
   if (hasSameOrder(before.filter(isTimed), after.filter(isTimed))) return [];
   const rules = createDayRules(calendar, day, after);
   const positioned = assignPositions(listTimedItems(before), listTimedItems(after), rules);
-  return clearAnchors(positioned, rules)
+  return confineBetweenAnchors(clearAnchors(positioned, rules))
     .filter(({ item, start }) => start !== getItemInterval(item)?.start)
     .map(({ item, start, end }) =>
       markTimeEdited(setTiming(calendar, { ...item, minutes: end - start }, day, start)),

@@ -83,6 +83,11 @@ const REASONS: Record<ReasonCode, LocalizedText> = {
     ms: 'Wanita memberi salam dari luar.',
     id: 'Wanita mengucap salam dari luar.',
   },
+  womenGreetFromTheirSide: {
+    en: 'The passage before the grave is for men. Women greet from their own part of the mosque.',
+    ms: 'Laluan di hadapan makam untuk lelaki. Wanita memberi salam dari ruang wanita.',
+    id: 'Lorong di depan makam khusus pria. Wanita mengucap salam dari area wanita.',
+  },
   qubaSaturday: {
     en: 'Saturday is the day for Quba.',
     ms: 'Sabtu ialah hari sunah menziarahi Quba.',

@@ -111,6 +111,7 @@ export type ReasonCode =
   | 'nusukPermit'
   | 'twoRawdahTimes'
   | 'womenGreetOutside'
+  | 'womenGreetFromTheirSide'
   | 'qubaSaturday'
   | 'minaOnTheWay'
   | 'beforeHeat'

@@ -148,7 +148,7 @@ export const MECCA_PLACES: PlaceFacts[] = [
     minutes: 60,
     effort: 1,
     hours: 'exhibition',
-    periods: ['morning', 'afterAsr'],
+    periods: ['morning', 'earlyMorning', 'afterAsr'],
     mapQuery: 'Exhibition of the Two Holy Mosques Architecture, Makkah',
   },
   {

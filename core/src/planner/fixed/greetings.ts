@@ -1,5 +1,5 @@
-import { getDayOfMinute, type Interval } from '../../trip';
-import type { Block } from '../blocks';
+import { getDayOfMinute, type Interval, type ReasonCode } from '../../trip';
+import { selectCodes, type Block } from '../blocks';
 import {
   getClockInterval,
   getClockMinute,
@@ -59,9 +59,17 @@ export function placeGreetings(
     findLatestSlot(window, GREETING_MINUTES, busy);
   if (!first) return [];
   const farewellWindow = { start: first.end + MIN_MINUTES_BETWEEN_GREETINGS, end: window.end };
-  const farewell = findLatestSlot(farewellWindow, GREETING_MINUTES, busyOrAsleep);
+  // A farewell that falls in the evening precedes an early start.
+  const lateEvenings = days.map((day) => getClockInterval(day, '21:00', '24:00'));
+  const farewell = findLatestSlot(farewellWindow, GREETING_MINUTES, [
+    ...busyOrAsleep,
+    ...lateEvenings,
+  ]);
+  const reasons = selectCodes<ReasonCode>({
+    womenGreetFromTheirSide: calendar.trip.party !== 'men',
+  });
   return [
-    createGreeting('first-greeting', 'firstGreeting', first),
+    { ...createGreeting('first-greeting', 'firstGreeting', first), reasons },
     ...(farewell ? [createGreeting('farewell-greeting', 'farewellGreeting', farewell)] : []),
   ];
 }

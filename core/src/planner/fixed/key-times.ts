@@ -11,6 +11,7 @@ import {
   listCongregations,
   listDaysDuring,
   listHeatHours,
+  type CityDay,
   type TripCalendar,
 } from '../calendar';
 import { createInterval, isFree, roundDownToStep, roundUpToStep, STEP_MINUTES } from '../intervals';
@@ -32,9 +33,17 @@ const BOARDING_MINUTES = 15;
 
 type TransferLimits = NonNullable<TravelLimits['transfer']>;
 
+/** Tarawih is not avoided: after a journey, it and four hours of rites are too much for a night. */
+function listTimesToAvoid(calendar: TripCalendar, day: CityDay): Interval[] {
+  const observances = listObservances(calendar, day).filter(
+    ({ activity }) => activity !== 'tarawih',
+  );
+  return [...observances, ...listHeatHours(day)];
+}
+
 /**
  * The first start from `readyAt` at which no prayer interrupts Tawaf or Sa'i, or failing that
- * Tawaf alone. Jumu'ah, Ramadan's observances and the heat are avoided. All of these yield to
+ * Tawaf alone. Jumu'ah, suhur, iftar and the heat are avoided. All of these yield to
  * `leaveAt`, before which the farewell Tawaf must also fit.
  */
 function chooseUmrah(
@@ -55,10 +64,7 @@ function chooseUmrah(
     );
     const days = listDaysDuring(calendar, 'mecca', { start: readyAt, end: latestStart + minutes });
     const congregations = days.flatMap((day) => listCongregations(day, 0));
-    const avoided = days.flatMap((day) => [
-      ...listObservances(calendar, day),
-      ...listHeatHours(day),
-    ]);
+    const avoided = days.flatMap((day) => listTimesToAvoid(calendar, day));
     for (let start = roundUpToStep(readyAt); start <= latestStart; start += STEP_MINUTES) {
       const umrah = createInterval(start, minutes);
       const isUninterrupted = isFree(createInterval(start, uninterruptedMinutes), congregations);

@@ -1,5 +1,5 @@
 import type { Pace, PlaceId } from '../../trip';
-import { SATURDAY } from '../calendar';
+import { isOddNightOfLastTen, SATURDAY } from '../calendar';
 import { getPlace, isOuting } from '../catalogue/places';
 import { LIGHT_DAY_VISITS, PROGRAMMES, type Route } from '../catalogue/routes';
 import { isDayTripCluster } from '../catalogue/travel';
@@ -16,6 +16,7 @@ import {
 const SITE_DAY_SHARES: Record<Pace, number> = { relaxed: 0.5, standard: 0.6, intensive: 0.8 };
 
 const MAX_ESSENTIAL_SPACING_DAYS = 3;
+const SHORT_RAWDAH_MINUTES = 60;
 
 /** Costs of a day for an essential site, in the unit of one day's distance from its ideal day. */
 const DAY_COSTS = {
@@ -23,6 +24,7 @@ const DAY_COSTS = {
   baqiWithRawdah: -30,
   /** At one visit a day, this leaves the other mornings for the drives. */
   loneRawdahOnFriday: -2.5,
+  outingAfterOddNight: 3,
   sharedDay: 8,
   outingOnFridayOrEid: 15,
   takesQubaSaturday: 20,
@@ -39,11 +41,10 @@ function isEmptyDay(day: DayDraft): boolean {
 }
 
 /** With limited walking, only the essential sites may involve steps or distance. */
-function listSuitableStops({ trip, usedPlaceIds }: StayDraft, route: Route): PlaceId[] {
-  return route.stops.filter(
-    (placeId) =>
-      !usedPlaceIds.has(placeId) && (!trip.limitedWalking || getPlace(placeId).effort === 1),
-  );
+function listSuitableStops({ trip, usedPlaceIds }: StayDraft, route: Route): CataloguePlace[] {
+  return route.stops
+    .map(getPlace)
+    .filter(({ id, effort }) => !usedPlaceIds.has(id) && (!trip.limitedWalking || effort === 1));
 }
 
 /** A day trip is made once, so the user's own visit to any of its stops rules it out. */
@@ -74,10 +75,28 @@ function getEssentialCost(day: DayDraft, placeId: PlaceId, idealDay: number): nu
     cost += DAY_COSTS.loneRawdahOnFriday;
   }
   if (placeId === 'baqi' && hasPlace(day, 'rawdah')) cost += DAY_COSTS.baqiWithRawdah;
-  if ((frame.isFriday || frame.isEid) && isOuting(getPlace(placeId))) {
-    cost += DAY_COSTS.outingOnFridayOrEid;
-  }
+  if (!isOuting(getPlace(placeId))) return cost;
+  if (frame.isFriday || frame.isEid) cost += DAY_COSTS.outingOnFridayOrEid;
+  if (isOddNightOfLastTen(frame)) cost += DAY_COSTS.outingAfterOddNight;
   return cost;
+}
+
+/** Returns the day that took `place`, or null if none of `days` could. */
+function addToFirstPossibleDay(
+  draft: StayDraft,
+  days: readonly DayDraft[],
+  place: CataloguePlace,
+): DayDraft | null {
+  for (const day of days) {
+    if (tryAddSite(draft, day, place)) return day;
+  }
+  return null;
+}
+
+/** With less time allowed for the queue, a men's slot fits between Maghrib and Isha. */
+function shortenRawdah(): CataloguePlace {
+  const place = getPlace('rawdah');
+  return { ...place, minutes: SHORT_RAWDAH_MINUTES, periods: [...place.periods, 'afterMaghrib'] };
 }
 
 /** In order of value, each on its cheapest day. A travel day is the last resort. */
@@ -92,9 +111,9 @@ function addEssentialSites(draft: StayDraft): void {
   for (const [rank, { stops }] of essentialRoutes.entries()) {
     const [placeId] = stops;
     const idealDay = firstDay + rank * spacing;
-    for (const day of sortByCost(draft.days, (day) => getEssentialCost(day, placeId, idealDay))) {
-      if (tryAddSite(draft, day, placeId)) break;
-    }
+    const days = sortByCost(draft.days, (day) => getEssentialCost(day, placeId, idealDay));
+    const chosenDay = addToFirstPossibleDay(draft, days, getPlace(placeId));
+    if (!chosenDay && placeId === 'rawdah') addToFirstPossibleDay(draft, days, shortenRawdah());
   }
 }
 
@@ -105,7 +124,7 @@ function addNeighbours(draft: StayDraft): void {
       visits.some(({ place }) => place.id === route.stops[0]),
     );
     if (!day) continue;
-    for (const placeId of listSuitableStops(draft, route)) tryAddSite(draft, day, placeId);
+    for (const place of listSuitableStops(draft, route)) tryAddSite(draft, day, place);
   }
 }
 
@@ -128,19 +147,20 @@ function addOptionalRoutes(draft: StayDraft): void {
   );
 
   for (const route of PROGRAMMES[stay.city].optionalRoutes) {
-    const siteDays = fullDays.filter((day) => !isEmptyDay(day)).map(({ frame }) => frame.day);
+    const siteDays = fullDays
+      .filter((day) => !isEmptyDay(day) && !day.frame.isLight)
+      .map(({ frame }) => frame.day);
     if (siteDays.length >= maxSiteDays) return;
-    const [leadId, ...neighbourIds] = listSuitableStops(draft, route);
-    if (!leadId || !isRouteAvailable(draft, route)) continue;
+    const [lead, ...neighbours] = listSuitableStops(draft, route);
+    if (!lead || !isRouteAvailable(draft, route)) continue;
 
     const busyDays = [stay.firstDay, stay.lastDay, ...siteDays];
     const getCost = ({ frame }: DayDraft): number =>
       -Math.min(...busyDays.map((busyDay) => Math.abs(busyDay - frame.day)));
-    for (const day of sortByCost(touringDays.filter(isEmptyDay), getCost)) {
-      if (!tryAddSite(draft, day, leadId)) continue;
-      for (const placeId of neighbourIds) tryAddSite(draft, day, placeId);
-      break;
-    }
+    const freeDays = sortByCost(touringDays.filter(isEmptyDay), getCost);
+    const chosenDay = addToFirstPossibleDay(draft, freeDays, lead);
+    if (!chosenDay) continue;
+    for (const place of neighbours) tryAddSite(draft, chosenDay, place);
   }
 }
 
@@ -149,16 +169,14 @@ function addLightDaySites(draft: StayDraft): void {
   const day = listFullDays(draft).find(({ frame }) => frame.isLight);
   if (!day) return;
   for (const placeId of LIGHT_DAY_VISITS) {
-    if (day.visits.length < day.frame.quota - 1) tryAddSite(draft, day, placeId);
+    if (day.visits.length < day.frame.quota - 1) tryAddSite(draft, day, getPlace(placeId));
   }
 }
 
 function addGiftShopping(draft: StayDraft): void {
   if (draft.stay.city !== 'mecca' || draft.trip.pace === 'relaxed') return;
-  const lastDays = listFullDays(draft).slice(-2).reverse();
-  for (const day of lastDays.filter(({ frame }) => !frame.isLight)) {
-    if (tryAddSite(draft, day, 'gift-shopping')) return;
-  }
+  const days = listFullDays(draft).filter(({ frame }) => !frame.isLight);
+  addToFirstPossibleDay(draft, days.slice(-2).reverse(), getPlace('gift-shopping'));
 }
 
 /** Chooses the visits other than repeatable worship, most valued first. */
@@ -166,7 +184,7 @@ export function chooseSites(draft: StayDraft): void {
   addEssentialSites(draft);
   addNeighbours(draft);
   addQubaOnSaturdays(draft);
-  addOptionalRoutes(draft);
   addLightDaySites(draft);
+  addOptionalRoutes(draft);
   addGiftShopping(draft);
 }

@@ -1,5 +1,5 @@
 import type { PlaceId } from '../../trip';
-import { getClockInterval } from '../calendar';
+import { getClockInterval, getClockMinute, isOddNightOfLastTen } from '../calendar';
 import { getPlace, isOuting } from '../catalogue/places';
 import { PROGRAMMES } from '../catalogue/routes';
 import { isWalkable } from '../catalogue/travel';
@@ -26,25 +26,30 @@ function getTargetCount({ frame }: DayDraft): number {
   return Math.min(frame.quota, Math.floor(getDuration(freeTime) / DEPARTURE_DAY_MINUTES_PER_VISIT));
 }
 
-function isOddNightOfLastTen({ frame }: DayDraft): boolean {
-  return frame.isLastTenDays && frame.hijri.day % 2 === 1;
+function isMorningVisit({ periods: [bestPeriod] }: CataloguePlace): boolean {
+  return bestPeriod === 'afterFajr' || bestPeriod === 'midMorning';
 }
 
-/** The night prayer needs an early night before it and, but for the last ten, a free morning. */
+/** The night prayer needs an early night before it, and a free morning after it. */
 function isNightPrayerSuitable(draft: StayDraft, day: DayDraft): boolean {
   const previousDay = getAdjacentDay(draft, day, -1);
   if (day.frame.type !== 'full' || previousDay?.frame.type !== 'full') return false;
-  const lateEvening = getClockInterval(previousDay.frame, '22:00', '27:00');
-  const wasLateNight = previousDay.placement.occupied.some(({ end }) => end > lateEvening.start);
+  const bedtime = getClockMinute(previousDay.frame, '22:00');
+  const wasLateNight = previousDay.placement.occupied.some(({ end }) => end > bedtime);
   if (wasLateNight || hasDayTrip(previousDay) || day.frame.isEid) return false;
   // Earlier in Ramadan, tarawih is the night's prayer.
-  if (day.frame.isFasting) return day.frame.isLastTenDays;
+  if (day.frame.isFasting && !day.frame.isLastTenDays) return false;
+  if (day.frame.isFasting && listDayPlaces(day).some(isMorningVisit)) return false;
   return !listDayPlaces(day).some(isOuting) && !hasPlace(day, 'rawdah');
 }
 
 function isWorshipSuitable(draft: StayDraft, day: DayDraft, placeId: PlaceId): boolean {
   const { stay, trip } = draft;
-  if (placeId === PROGRAMMES[stay.city].nightPrayer) return isNightPrayerSuitable(draft, day);
+  const { nightPrayer } = PROGRAMMES[stay.city];
+  if (placeId === nightPrayer) return isNightPrayerSuitable(draft, day);
+  // The morning is for sleep after the Eid prayer, and after both tarawih and the night prayer.
+  const isMorningForSleep = day.frame.isEid || (day.frame.isFasting && hasPlace(day, nightPrayer));
+  if (isMorningForSleep && isMorningVisit(getPlace(placeId))) return false;
   if (placeId === 'extra-tawaf') {
     // At the intensive pace it may follow a walk near the mosque, but never a drive.
     const outings = listDayPlaces(day).filter(isOuting);
@@ -73,7 +78,7 @@ export function chooseWorship(draft: StayDraft): void {
   let rotation = worship;
   for (const day of draft.days) {
     const targetCount = getTargetCount(day);
-    const candidateIds = isOddNightOfLastTen(day) ? [nightPrayer, ...rotation] : rotation;
+    const candidateIds = isOddNightOfLastTen(day.frame) ? [nightPrayer, ...rotation] : rotation;
     for (const placeId of candidateIds) {
       if (day.visits.length >= targetCount) break;
       if (isWorshipSuitable(draft, day, placeId) && tryAddRepeat(draft, day, getPlace(placeId))) {

@@ -21,7 +21,10 @@ export function listPlaceReasons(
 
 /** Adds to one day's visit blocks the reasons for the planner's choices. */
 export function addVisitReasons(party: Party, frame: DayFrame, blocks: readonly Block[]): Block[] {
-  const firstOutdoorBlock = blocks.find(({ placeId }) => placeId && getPlace(placeId).outdoors);
+  // Baqi is early because of its hours, whatever the season.
+  const firstOutdoorBlock = blocks.find(
+    ({ placeId }) => placeId && placeId !== 'baqi' && getPlace(placeId).outdoors,
+  );
   const hasMinaStop = blocks.some(({ placeId }) => placeId === 'muzdalifah-mina');
   return blocks.map((block) => {
     const { placeId } = block;

@@ -7,6 +7,9 @@ import type { DayFrame } from '../shape-days';
 import { fitVisits } from './fit-visits';
 import { groupIntoTours, type Placement, type Visit } from './tours';
 
+/** The last ten nights begin at sunset on this day of Ramadan. */
+const LAST_TEN_NIGHTS_EVE = 20;
+
 export interface DayDraft {
   frame: DayFrame;
   visits: Visit[];
@@ -63,7 +66,10 @@ export function getAdjacentDay(
 function isDayTripAllowed(draft: StayDraft, day: DayDraft): boolean {
   const { frame } = day;
   if (draft.trip.pace === 'relaxed' || draft.trip.limitedWalking || frame.hasRite) return false;
-  if (frame.type !== 'full' || frame.isFriday || frame.isLastTenDays || frame.isEid) return false;
+  if (frame.type !== 'full' || frame.isFriday || frame.isEid) return false;
+  if (frame.isFasting && frame.hijri.day >= LAST_TEN_NIGHTS_EVE) return false;
+  const isEveOfUmrah = frame.city === 'medina' && frame.day + 1 === draft.trip.transferDay;
+  if (isEveOfUmrah) return false;
   return !hasDayTrip(getAdjacentDay(draft, day, -1)) && !hasDayTrip(getAdjacentDay(draft, day, 1));
 }
 
@@ -101,9 +107,9 @@ function tryAddVisit(draft: StayDraft, day: DayDraft, visit: Visit): boolean {
 }
 
 /** Adds the trip's first visit to a place, if every rule allows it on `day`. */
-export function tryAddSite(draft: StayDraft, day: DayDraft, placeId: PlaceId): boolean {
-  if (draft.usedPlaceIds.has(placeId)) return false;
-  return tryAddVisit(draft, day, { id: `visit-${placeId}`, place: getPlace(placeId) });
+export function tryAddSite(draft: StayDraft, day: DayDraft, place: CataloguePlace): boolean {
+  if (draft.usedPlaceIds.has(place.id)) return false;
+  return tryAddVisit(draft, day, { id: `visit-${place.id}`, place });
 }
 
 /** Adds a repeatable visit, if every rule allows it on `day`. */
