@@ -31,7 +31,7 @@ export const SATURDAY = 6;
 /** From the adhan until the congregation has left. */
 export const CONGREGATION_MINUTES = 30;
 /** The time to reach the mosque from the hotel before the adhan. */
-export const PRAYER_LEAD_MINUTES = 15;
+const PRAYER_LEAD_MINUTES = 15;
 /** An outing is back this long before the adhan. */
 export const OUTING_LEAD_MINUTES = 30;
 
@@ -108,6 +108,11 @@ export function getClockMinute({ day }: { day: number }, clock: ClockTime): numb
 
 export function getClockInterval(day: { day: number }, from: ClockTime, to: ClockTime): Interval {
   return { start: getClockMinute(day, from), end: getClockMinute(day, to) };
+}
+
+/** True when the night that ends at this day's Fajr may be Laylat al-Qadr. */
+export function isOddNightOfLastTen(day: CityDay): boolean {
+  return day.isLastTenDays && day.hijri.day % 2 === 1;
 }
 
 export function listDayNumbers(firstDay: number, lastDay: number): number[] {

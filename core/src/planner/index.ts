@@ -1,7 +1,6 @@
-export { getPlace, isPlaceId, listPlaces } from './catalogue/places';
+export { getPlace } from './catalogue/places';
 export { getTravelFromHotel, type Travel } from './catalogue/travel';
-export type { CataloguePlace, Effort, PlaceCategory } from './catalogue/types';
-export type { DayNotice } from './notices';
+export type { CataloguePlace } from './catalogue/types';
 export { planItinerary } from './plan-itinerary';
 export { getSampleDay } from './sample-day';
 export { buildPlanView } from './view/plan-view';

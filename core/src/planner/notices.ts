@@ -1,3 +1,5 @@
+import type { Interval } from '../trip';
+
 /** A rule that a higher one displaced on that day. */
 export type CollisionNotice =
   | 'farewellTawafMissed'
@@ -24,4 +26,6 @@ export type DayNotice =
 export interface Collision {
   day: number;
   notice: CollisionNotice;
+  /** The time that the displaced item needed. */
+  interval: Interval;
 }

@@ -1,4 +1,5 @@
 import {
+  getDayItems,
   getItemInterval,
   getMenInterval,
   VISITS_PER_DAY,
@@ -95,7 +96,7 @@ export function shapeDays(
     const isInMecca = stay.city === 'mecca';
     const isLight = isInMecca && (day === umrahDay || day === umrahDay + 1);
     const isMorningClear = fixedPlan.clearMorningDays.includes(day);
-    const keptPlaceIds = keptItems.flatMap((item) => (item.day === day && item.placeId) || []);
+    const keptPlaceIds = getDayItems(keptItems, day).flatMap(({ placeId }) => placeId ?? []);
     const dayAndNight = getClockInterval(cityDay, '00:00', '27:00');
     return {
       ...cityDay,

@@ -11,7 +11,7 @@ import { findDayTrip, removeEmptyDayTrips } from './day-trip-items';
 import { upsertAllByTime } from './item-changes';
 import { relocateItems } from './relocate-items';
 
-export interface TripChangeSummary {
+interface TripChangeSummary {
   /** Suggested visits and rites that are new, are gone, or have another date or time. */
   added: ItineraryItem[];
   removed: ItineraryItem[];

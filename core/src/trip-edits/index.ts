@@ -4,5 +4,5 @@ export * from './edit-item';
 export { canDeleteItem, canMoveItem, canPinItem, requiresTime } from './permissions';
 export * from './postpone-umrah';
 export * from './reorder';
-export type { EditError, EditResult } from './result';
+export type { EditResult } from './result';
 export * from './suggestions';

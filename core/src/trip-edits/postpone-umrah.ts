@@ -6,6 +6,7 @@ import {
   listHeatHours,
 } from '../planner/calendar';
 import { getItemPlace } from '../planner/catalogue/places';
+import { isDayTripCluster, isLightPlace } from '../planner/catalogue/travel';
 import { MIN_SLEEP_MINUTES } from '../planner/fixed/types';
 import { findEarliestSlot, isFree } from '../planner/intervals';
 import { listOccupiedIntervals } from '../planner/shape-days';
@@ -116,9 +117,24 @@ export function listPostponeDays(trip: Trip, items: readonly ItineraryItem[]): n
 }
 
 /**
- * Moves Tawaf, Sa'i and the hair cut together to `day`; Ihram stays. Untouched suggestions are
- * removed if they overlap the rites, are a day trip on that day, or a voluntary Tawaf up to it.
+ * True for an untouched suggestion that Umrah on `day` rules out: one that overlaps the rites, a
+ * voluntary Tawaf up to that day, or that day's day trip or visit in and around the Haram.
  */
+function isSuperseded(
+  context: PlanContext,
+  item: ItineraryItem,
+  day: number,
+  umrah: Interval,
+): boolean {
+  if (!isReplaceable(item) || item.day === null) return false;
+  if (!isFree(umrah, listOccupiedTimes(context, [item]))) return true;
+  const place = getItemPlace(item);
+  if (!place) return false;
+  if (place.id === 'extra-tawaf') return item.day <= day;
+  return item.day === day && (isDayTripCluster(place.cluster) || isLightPlace(place));
+}
+
+/** Moves Tawaf, Sa'i and the hair cut together to `day`. Ihram stays where it is. */
 export function postponeUmrah(
   trip: Trip,
   items: readonly ItineraryItem[],
@@ -135,11 +151,7 @@ export function postponeUmrah(
     start += rite.minutes;
   }
 
-  const isSuperseded = (item: ItineraryItem): boolean =>
-    !isFree(umrah, listOccupiedTimes(context, [item])) ||
-    (item.day === day && item.kind === 'visit' && findDayTrip(item) !== undefined) ||
-    (item.placeId === 'extra-tawaf' && (item.day ?? 0) <= day);
-  const remainingItems = items.filter((item) => !(isReplaceable(item) && isSuperseded(item)));
+  const remainingItems = items.filter((item) => !isSuperseded(context, item, day, umrah));
   const changedItems = [...movedRites, ...extendRecoverySleep(context, remainingItems)];
   return acceptEdit(upsertAllByTime(removeEmptyDayTrips(remainingItems), changedItems));
 }

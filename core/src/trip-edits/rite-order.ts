@@ -3,7 +3,7 @@ import { getItemInterval, UMRAH_RITE_IDS, type ItineraryItem } from '../trip';
 import { findItem, markTimeEdited, setTiming, upsertAllByTime } from './item-changes';
 
 /** Ihram, Tawaf, Sa'i and the hair cut, in that order. A rite's item id is its rite id. */
-export function listUmrahRites(items: readonly ItineraryItem[]): ItineraryItem[] {
+function listUmrahRites(items: readonly ItineraryItem[]): ItineraryItem[] {
   return UMRAH_RITE_IDS.flatMap((riteId) => findItem(items, riteId) ?? []);
 }
 

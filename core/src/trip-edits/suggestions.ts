@@ -14,7 +14,7 @@ const MAX_SWAP_SUGGESTIONS = 6;
 /** The rest of the list is left for worship in the mosque. */
 const MAX_SWAP_SITES = 4;
 
-export interface PlaceSuggestion {
+interface PlaceSuggestion {
   place: CataloguePlace;
   /** The days on which the plan already visits the place. */
   plannedDays: number[];

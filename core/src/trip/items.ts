@@ -44,10 +44,6 @@ export function getDayItems(items: readonly ItineraryItem[], day: number): Itine
   return items.filter((item) => item.day === day && !item.deleted).sort(compareItems);
 }
 
-export function getUnscheduledItems(items: readonly ItineraryItem[]): ItineraryItem[] {
-  return items.filter((item) => item.day === null && !item.deleted).sort(compareItems);
-}
-
 /** One appearance of an item in its day. A mixed party's Rawdah visit has two. */
 export interface Slot {
   item: ItineraryItem;

@@ -135,7 +135,7 @@ export const MECCA_PLACES: PlaceFacts[] = [
     longitude: 39.86,
     minutes: 90,
     effort: 1,
-    hours: 'museum',
+    hours: 'daylight',
     periods: ['afterAsr', 'morning'],
     mapQuery: 'Hira Cultural District, Makkah',
   },

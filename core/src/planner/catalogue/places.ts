@@ -8,11 +8,7 @@ function createPlaces(city: City, facts: PlaceFacts[]): CataloguePlace[] {
 }
 
 const PLACES = [...createPlaces('mecca', MECCA_PLACES), ...createPlaces('medina', MEDINA_PLACES)];
-const PLACES_BY_ID = new Map<string, CataloguePlace>(PLACES.map((place) => [place.id, place]));
-
-export function isPlaceId(text: string): text is PlaceId {
-  return PLACES_BY_ID.has(text);
-}
+const PLACES_BY_ID = new Map(PLACES.map((place) => [place.id, place]));
 
 export function getPlace(placeId: PlaceId): CataloguePlace {
   const place = PLACES_BY_ID.get(placeId);

@@ -136,12 +136,13 @@ export function placeObservances(
   for (const observance of listTripObservances(calendar, keyTimes)) {
     const { day, required } = observance;
     if (!isFree(required, busy)) {
-      collisions.push({ day, notice: observance.missedNotice });
+      collisions.push({ day, notice: observance.missedNotice, interval: required });
     } else if (containsInterval(inCountry, required)) {
       const block = trimObservance(observance, busy);
       blocks.push(block);
       if (block.activity === 'jumuah' && block.start > observance.start) {
-        collisions.push({ day, notice: 'jumuahLate' });
+        const interval = { start: observance.start, end: block.start };
+        collisions.push({ day, notice: 'jumuahLate', interval });
       }
     }
   }

@@ -11,13 +11,13 @@ import { placeFarewellTawaf, placeUmrah } from './rites';
 import type { FixedPlan, HotelStay, KeyTimes } from './types';
 
 /** The end of an arrival in a city that kept the pilgrim up past midnight. */
-export interface LateNight {
+interface LateNight {
   city: City;
   day: number;
   bedtime: number;
 }
 
-export function listHotelStays({ mecca, medina }: KeyTimes): HotelStay[] {
+function listHotelStays({ mecca, medina }: KeyTimes): HotelStay[] {
   return medina ? [mecca, medina] : [mecca];
 }
 
@@ -64,7 +64,8 @@ export function placeFixedItems(calendar: TripCalendar): FixedPlan {
   const { blocks: observances, collisions } = placeObservances(calendar, keyTimes, blocks);
   blocks.push(...observances);
   if (farewellTawaf.length === 0) {
-    collisions.unshift({ day: farewellDay, notice: 'farewellTawafMissed' });
+    const interval = { start: keyTimes.umrah.start, end: mecca.end };
+    collisions.unshift({ day: farewellDay, notice: 'farewellTawafMissed', interval });
   }
 
   const clearMorningDays = listLateNights(keyTimes).map(({ day }) => day);

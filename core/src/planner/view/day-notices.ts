@@ -2,7 +2,7 @@ import { getDayCity, getDayStart, VISITS_PER_DAY } from '../../trip';
 import { selectCodes } from '../blocks';
 import { getClockInterval, getClockMinute, listCongregations } from '../calendar';
 import { MIN_SLEEP_MINUTES } from '../fixed/types';
-import { getDuration, intersectIntervals, listGaps, padInterval } from '../intervals';
+import { getDuration, intersectIntervals, isFree, listGaps, padInterval } from '../intervals';
 import type { DayNotice } from '../notices';
 import type { DayType } from '../shape-days';
 import { listNearbySlots, type PlanContext } from './context';
@@ -34,6 +34,16 @@ function hasEarlyStartAfter(context: PlanContext, day: number): boolean {
     .some(({ interval }) => interval !== null && interval.start < usualStart);
 }
 
+/** A collision is reported while its cause remains, which an edit may have moved. */
+function listCollisionNotices(context: PlanContext, day: number): DayNotice[] {
+  const busy = listNearbySlots(context, day)
+    .filter(({ item }) => item.kind !== 'rest')
+    .flatMap(({ interval }) => interval ?? []);
+  return context.fixedPlan.collisions
+    .filter((collision) => collision.day === day && !isFree(collision.interval, busy))
+    .map(({ notice }) => notice);
+}
+
 export function listDayNotices(context: PlanContext, day: number, type: DayType): DayNotice[] {
   const { calendar, fixedPlan, getItem, getInterval } = context;
   const { trip } = calendar;
@@ -53,9 +63,8 @@ export function listDayNotices(context: PlanContext, day: number, type: DayType)
     type === 'full' &&
     !hasMorningVisit;
 
-  const collisions = fixedPlan.collisions.filter((collision) => collision.day === day);
   return [
-    ...collisions.map(({ notice }) => notice),
+    ...listCollisionNotices(context, day),
     ...selectCodes<DayNotice>({
       umrahAfterMidnight: day === umrahDay && endsAfterMidnight && !isPostponed,
       ihramContinues: isPostponed && day >= plannedUmrahDay && day <= umrahDay,

@@ -118,7 +118,7 @@ export interface KeyDay {
   itemId: string;
 }
 
-export interface StayView extends Stay {
+interface StayView extends Stay {
   firstDate: IsoDate;
   lastDate: IsoDate;
 }

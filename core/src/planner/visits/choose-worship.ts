@@ -43,13 +43,21 @@ function isNightPrayerSuitable(draft: StayDraft, day: DayDraft): boolean {
   return !listDayPlaces(day).some(isOuting) && !hasPlace(day, 'rawdah');
 }
 
+/** A Ramadan night is short, so the morning after it holds one thing at most. */
+function isMorningAvailable(day: DayDraft, nightPrayer: PlaceId): boolean {
+  const { isEid, isFasting, isFriday } = day.frame;
+  if (!isFasting) return !isEid;
+  const hasMorningItem = listDayPlaces(day).some(
+    (place) => isOuting(place) || isMorningVisit(place),
+  );
+  return !isFriday && !hasMorningItem && !hasPlace(day, nightPrayer);
+}
+
 function isWorshipSuitable(draft: StayDraft, day: DayDraft, placeId: PlaceId): boolean {
   const { stay, trip } = draft;
   const { nightPrayer } = PROGRAMMES[stay.city];
   if (placeId === nightPrayer) return isNightPrayerSuitable(draft, day);
-  // The morning is for sleep after the Eid prayer, and after both tarawih and the night prayer.
-  const isMorningForSleep = day.frame.isEid || (day.frame.isFasting && hasPlace(day, nightPrayer));
-  if (isMorningForSleep && isMorningVisit(getPlace(placeId))) return false;
+  if (isMorningVisit(getPlace(placeId)) && !isMorningAvailable(day, nightPrayer)) return false;
   if (placeId === 'extra-tawaf') {
     // At the intensive pace it may follow a walk near the mosque, but never a drive.
     const outings = listDayPlaces(day).filter(isOuting);

@@ -23,7 +23,7 @@ const BUFFER_MINUTES = 10;
 const PRAYER_MINUTES = 25;
 
 /** A day, and the time on it that is open to visits. */
-export interface OpenDay extends CityDay {
+interface OpenDay extends CityDay {
   window: Interval;
   busy: readonly Interval[];
 }

@@ -42,7 +42,7 @@ function getPeriodWindow(day: CityDay, period: Period): Interval {
   }
 }
 
-export interface StartQuery {
+interface StartQuery {
   day: CityDay;
   /** Best first. */
   periods: readonly Period[];

@@ -72,7 +72,8 @@ export const en: PlaceGuides = {
   'hira-district': {
     description:
       'An exhibition on the first revelation, at the foot of Jabal al-Nur and in sight of the way to the cave.',
-    advice: 'The exhibition needs a ticket. There is no climbing.',
+    advice:
+      'The exhibition needs a ticket, and may be shut on Friday morning. There is no climbing.',
   },
   'hira-climb': {
     description: 'The cave near the top of Jabal al-Nur where the first verses were revealed.',

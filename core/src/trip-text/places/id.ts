@@ -72,7 +72,7 @@ export const id: PlaceGuides = {
   'hira-district': {
     description:
       'Pameran tentang wahyu pertama di kaki Jabal Nur, dengan pemandangan jalur ke Gua Hira.',
-    advice: 'Pameran memerlukan tiket. Tidak perlu mendaki.',
+    advice: 'Pameran memerlukan tiket, dan mungkin tutup pada Jumat pagi. Tidak perlu mendaki.',
   },
   'hira-climb': {
     description: 'Gua di dekat puncak Jabal Nur, tempat turunnya wahyu pertama.',

@@ -75,7 +75,7 @@ export const ms: PlaceGuides = {
   'hira-district': {
     description:
       'Pameran tentang wahyu pertama di kaki Jabal Nur, dengan pemandangan laluan ke Gua Hira.',
-    advice: 'Pameran memerlukan tiket. Tidak perlu mendaki.',
+    advice: 'Pameran memerlukan tiket, dan mungkin ditutup pada pagi Jumaat. Tidak perlu mendaki.',
   },
   'hira-climb': {
     description: 'Gua berhampiran puncak Jabal Nur, tempat turunnya wahyu pertama.',
