@@ -29,28 +29,6 @@ export interface Block extends Interval {
   reasons?: ReasonCode[];
 }
 
-/** The fields of an unscheduled item that nobody has edited. */
-export const BLANK_ITEM: Omit<ItineraryItem, 'id' | 'tripId' | 'kind' | 'city'> = {
-  day: null,
-  order: 0,
-  time: null,
-  dayOffset: 0,
-  minutes: 0,
-  menTime: null,
-  title: '',
-  note: '',
-  activity: null,
-  riteId: null,
-  placeId: null,
-  prayersThere: [],
-  reasons: [],
-  origin: 'generated',
-  timeEdited: false,
-  pinnedDate: null,
-  done: false,
-  deleted: false,
-};
-
 export type BlockStep = Omit<Block, 'start' | 'end' | 'day'> & { minutes: number };
 
 /** Lays `steps` end to end from `start`. */
@@ -82,7 +60,6 @@ function createItem(
   order: number,
 ): ItineraryItem {
   return {
-    ...BLANK_ITEM,
     id: block.id,
     tripId,
     day: block.day,
@@ -93,11 +70,18 @@ function createItem(
     dayOffset: getDayOffset(block.day, block.start),
     minutes: getDuration(block),
     menTime: block.menStart === undefined ? null : minutesToClock(block.menStart),
+    title: '',
+    note: '',
     activity: block.activity ?? null,
     riteId: block.riteId ?? null,
     placeId: block.placeId ?? null,
     prayersThere: listPrayersDuring(calendar, block.city, block),
     reasons: block.reasons ?? [],
+    origin: 'generated',
+    timeEdited: false,
+    pinnedDate: null,
+    done: false,
+    deleted: false,
   };
 }
 

@@ -99,8 +99,8 @@ export function shapeDays(
     const keptPlaceIds = getDayItems(keptItems, day).flatMap(({ placeId }) => placeId ?? []);
     const dayAndNight = getClockInterval(cityDay, '00:00', '27:00');
     return {
-      ...cityDay,
       type: getDayType(trip, fixedPlan, day),
+      ...cityDay,
       quota: Math.max(0, VISITS_PER_DAY[trip.pace] - keptPlaceIds.length),
       isLight,
       hasRite:

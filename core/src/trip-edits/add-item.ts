@@ -1,4 +1,3 @@
-import { BLANK_ITEM } from '../planner/blocks';
 import { getPlace } from '../planner/catalogue/places';
 import type { CataloguePlace } from '../planner/catalogue/types';
 import { listPlaceReasons } from '../planner/visits/reasons';
@@ -17,14 +16,34 @@ import { findItem, markDeleted, upsertItems } from './item-changes';
 import { acceptEdit, rejectEdit, type EditResult } from './result';
 import { scheduleItem } from './schedule-item';
 
+const ADDED_ITEM_DEFAULTS: Omit<ItineraryItem, 'id' | 'tripId' | 'kind' | 'city'> = {
+  day: null,
+  order: 0,
+  time: null,
+  dayOffset: 0,
+  minutes: 0,
+  menTime: null,
+  title: '',
+  note: '',
+  activity: null,
+  riteId: null,
+  placeId: null,
+  prayersThere: [],
+  reasons: [],
+  origin: 'added',
+  timeEdited: false,
+  pinnedDate: null,
+  done: false,
+  deleted: false,
+};
+
 /** An unscheduled visit that the user has chosen. */
 export function createVisit(trip: Trip, id: string, place: CataloguePlace): ItineraryItem {
   return {
-    ...BLANK_ITEM,
+    ...ADDED_ITEM_DEFAULTS,
     id,
     tripId: trip.id,
     kind: 'visit',
-    origin: 'added',
     city: place.city,
     minutes: place.minutes,
     placeId: place.id,
@@ -55,12 +74,11 @@ export function addCustomItem(
   const { data: fields } = itemFieldsSchema.safeParse(typedFields);
   if (!fields || fields.title === '') return rejectEdit('invalidFields');
   const item: ItineraryItem = {
-    ...BLANK_ITEM,
+    ...ADDED_ITEM_DEFAULTS,
     ...fields,
     id,
     tripId: trip.id,
     kind: 'custom',
-    origin: 'added',
     timeEdited: true,
     city: getDayCity(resolveTrip(trip), day),
   };

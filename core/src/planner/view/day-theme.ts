@@ -7,6 +7,11 @@ import type { DayType } from '../shape-days';
 import type { PlanContext } from './context';
 import type { DayTheme, DayThemeCode } from './types';
 
+/** The first stop of every route, in order of value. */
+const ROUTE_LEAD_IDS = Object.values(PROGRAMMES)
+  .flatMap(({ essentialRoutes, optionalRoutes }) => [...essentialRoutes, ...optionalRoutes])
+  .map(({ stops }) => stops[0]);
+
 function getTravelThemeCode(context: PlanContext, day: number, type: DayType): DayThemeCode {
   const { trip } = context.calendar;
   const isInMecca = getDayCity(trip, day) === 'mecca';
@@ -26,10 +31,8 @@ function findMainSite(dayItems: readonly ItineraryItem[]): CataloguePlace | unde
   const sites = dayItems
     .flatMap((item) => getItemPlace(item) ?? [])
     .filter((place) => !place.repeatable || place.id === 'quba');
-  const leads = Object.values(PROGRAMMES)
-    .flatMap(({ essentialRoutes, optionalRoutes }) => [...essentialRoutes, ...optionalRoutes])
-    .flatMap(({ stops }) => sites.filter(({ id }) => id === stops[0]));
-  return leads[0] ?? sites[0];
+  const leadId = ROUTE_LEAD_IDS.find((placeId) => sites.some(({ id }) => id === placeId));
+  return sites.find(({ id }) => id === leadId) ?? sites[0];
 }
 
 export function getDayTheme(context: PlanContext, day: number, type: DayType): DayTheme {

@@ -12,7 +12,7 @@ import { isOpenDuring, type VisitorGroup } from '../catalogue/opening-hours';
 import { getItemPlace, isOuting } from '../catalogue/places';
 import { isDayTripCluster } from '../catalogue/travel';
 import type { CataloguePlace } from '../catalogue/types';
-import { containsInterval, containsMinute, createInterval, hasOverlap, isFree } from '../intervals';
+import { containsMinute, createInterval, hasOverlap, isFree } from '../intervals';
 import { getCityInterval, type PlanContext } from './context';
 import { getTravelSpan, type RoutedSlot } from './legs';
 import type { Warning, WarningCode } from './types';

@@ -3,6 +3,7 @@ import { isOddNightOfLastTen, SATURDAY } from '../calendar';
 import { getPlace, isOuting } from '../catalogue/places';
 import { LIGHT_DAY_VISITS, PROGRAMMES, type Route } from '../catalogue/routes';
 import { isDayTripCluster } from '../catalogue/travel';
+import type { CataloguePlace } from '../catalogue/types';
 import {
   hasPlace,
   listDayPlaces,

@@ -46,7 +46,7 @@ function createTour(lead: CataloguePlace, visits: Visit[], limitedWalking: boole
     const travel = previous
       ? getTravelBetween(previous, visit.place, limitedWalking)
       : getTravelFromHotel(visit.place, limitedWalking);
-    stops.push({ ...visit, offsetMinutes: elapsedMinutes + travel.minutes });
+    stops.push({ offsetMinutes: elapsedMinutes + travel.minutes, ...visit });
     elapsedMinutes += travel.minutes + visit.place.minutes;
     previous = visit.place;
   }
@@ -75,8 +75,8 @@ export function getStopInterval(stop: Stop, tourStart: number): Interval {
 export function createStopBlocks(tour: Tour, { day, city }: CityDay, start: number): Block[] {
   const firstNeighbour = tour.stops.find(({ place }) => place !== tour.lead);
   return tour.stops.map((stop) => ({
-    ...getStopInterval(stop, start),
     id: stop.id,
+    ...getStopInterval(stop, start),
     kind: 'visit',
     placeId: stop.place.id,
     day,
