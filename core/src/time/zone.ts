@@ -74,5 +74,7 @@ export function clockToMinutes(clock: string): number {
 
 /** Minutes from midnight as `HH:MM`, wrapping into the day before or after. */
 export function minutesToClock(minutes: number): string {
-  return new Date(minutes * MINUTE_MS).toISOString().slice(11, 16);
+  const time = new Date(minutes * MINUTE_MS);
+  const hours = String(time.getUTCHours()).padStart(2, '0');
+  return `${hours}:${String(time.getUTCMinutes()).padStart(2, '0')}`;
 }
