@@ -448,10 +448,8 @@ describe('seasons', () => {
     expect(days.filter((day) => isRamadan(day.date) && countOutings(day) > 1)).toEqual([]);
   });
 
-  testEveryPlan('the last ten days of Ramadan have no day trip', ({ days }) => {
-    expect(
-      days.filter((day) => day.hijri.month === 9 && day.hijri.day >= 20 && hasDayTrip(day)),
-    ).toEqual([]);
+  testEveryPlan('a day of Ramadan has no day trip', ({ days }) => {
+    expect(days.filter((day) => isRamadan(day.date) && hasDayTrip(day))).toEqual([]);
   });
 
   testEveryPlan('from May to September nothing is outdoors from 11:00 to 16:00', ({ days }) => {

@@ -7,9 +7,6 @@ import type { DayFrame } from '../shape-days';
 import { fitVisits } from './fit-visits';
 import { groupIntoTours, type Placement, type Visit } from './tours';
 
-/** The last ten nights begin at sunset on this day of Ramadan. */
-const LAST_TEN_NIGHTS_EVE = 20;
-
 export interface DayDraft {
   frame: DayFrame;
   visits: Visit[];
@@ -67,7 +64,8 @@ function isDayTripAllowed(draft: StayDraft, day: DayDraft): boolean {
   const { frame } = day;
   if (draft.trip.pace === 'relaxed' || draft.trip.limitedWalking || frame.hasRite) return false;
   if (frame.type !== 'full' || frame.isFriday || frame.isEid) return false;
-  if (frame.isFasting && frame.hijri.day >= LAST_TEN_NIGHTS_EVE) return false;
+  // Between tarawih and suhur, the night is too short to give up the day's naps as well.
+  if (frame.isFasting) return false;
   const isEveOfUmrah = frame.city === 'medina' && frame.day + 1 === draft.trip.transferDay;
   if (isEveOfUmrah) return false;
   return !hasDayTrip(getAdjacentDay(draft, day, -1)) && !hasDayTrip(getAdjacentDay(draft, day, 1));
