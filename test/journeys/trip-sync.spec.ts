@@ -11,7 +11,6 @@ import { createPlan } from '../support/saved-plan';
 import {
   addCustomItem,
   changeDates,
-  getItemCard,
   getSheet,
   openDay,
   openSavedPlans,

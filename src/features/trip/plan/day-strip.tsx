@@ -4,7 +4,7 @@ import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { haptics } from '@/platform/haptics';
 import { useFormat, useLanguage } from '@/platform/i18n';
-import { Icon, makeStyles, radius, size, space, Text, Touchable } from '@/ui';
+import { Icon, makeStyles, radius, space, Text, Touchable } from '@/ui';
 import { OVERVIEW_PAGE, selectPage } from '../store/selection';
 import { useStrings } from '../strings';
 import type { en } from '../strings/en';
@@ -12,6 +12,7 @@ import type { en } from '../strings/en';
 const CELL_WIDTH = 62;
 const OVERVIEW_CELL_WIDTH = 72;
 const CELL_GAP = 6;
+const INITIAL_CELL_COUNT = 8;
 const MAX_FONT_SCALE = 1.4;
 
 interface CellProps {
@@ -89,16 +90,18 @@ interface DayStripProps {
 export function DayStrip({ days, pageIndex, today }: DayStripProps): ReactNode {
   const t = useStrings();
   const styles = useStyles();
-  const dimensions = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const listRef = useRef<FlatList<DayView>>(null);
-  const [initialIndex] = useState(Math.max(0, pageIndex - 3));
-  const scale = Math.min(Math.max(1, dimensions.fontScale), MAX_FONT_SCALE);
+  const [listWidth, setListWidth] = useState(0);
+  // FlatList renders the cells before `initialScrollIndex` only after a scroll event, which a
+  // short list that fits the screen never gets.
+  const [initialIndex] = useState(pageIndex > INITIAL_CELL_COUNT ? pageIndex - 2 : 0);
+  const scale = Math.min(Math.max(1, fontScale), MAX_FONT_SCALE);
   const stride = CELL_WIDTH * scale + CELL_GAP;
-  const listWidth =
-    Math.min(dimensions.width, size.column) - OVERVIEW_CELL_WIDTH * scale - space.lg;
   const isOverview = pageIndex === OVERVIEW_PAGE;
 
   useEffect(() => {
+    if (listWidth === 0) return;
     const leadingCellCount = Math.floor((listWidth / stride - 1) / 2);
     const firstVisibleIndex = Math.max(0, pageIndex - 1 - leadingCellCount);
     listRef.current?.scrollToOffset({ offset: firstVisibleIndex * stride });
@@ -128,7 +131,8 @@ export function DayStrip({ days, pageIndex, today }: DayStripProps): ReactNode {
         keyExtractor={({ date }) => date}
         getItemLayout={(_, index) => ({ index, length: stride, offset: stride * index })}
         initialScrollIndex={Math.min(initialIndex, days.length - 1)}
-        initialNumToRender={8}
+        initialNumToRender={INITIAL_CELL_COUNT}
+        onLayout={({ nativeEvent }) => setListWidth(nativeEvent.layout.width)}
         windowSize={5}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.list}
