@@ -177,6 +177,24 @@ test.describe('during the trip', () => {
     );
   });
 
+  test("Home's card says that its times are Saudi time on a phone in another zone", async ({
+    page,
+  }) => {
+    const { item } = await openPlanDuringItem(page, 'visit-uhud');
+    await page.getByRole('tab', { name: 'Home' }).click();
+    await expect(getButton(page, /^Your Umrah/)).toContainText(`${item.time} Saudi time`);
+  });
+
+  test('a short trip opened on its last day shows every day in the strip', async ({ page }) => {
+    await openPlanDuringItem(page, 'farewell-tawaf', { meccaNights: 3, medinaNights: 0 });
+    await expect(page.getByRole('tab', { name: /^Day \d/ })).toHaveCount(4);
+  });
+
+  test('a long trip opened on its last day scrolls the strip to that day', async ({ page }) => {
+    const { item } = await openPlanDuringItem(page, 'farewell-tawaf', { meccaNights: 40 });
+    await expect(getDayTab(page, item.day)).toBeInViewport({ ratio: 1 });
+  });
+
   test('a ticked item stays ticked after a restart', async ({ page }) => {
     await openPlanDuringItem(page, 'visit-quba');
     await page.getByRole('checkbox', { name: 'Done: Masjid Quba' }).check();

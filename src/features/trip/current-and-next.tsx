@@ -1,4 +1,4 @@
-import { dateIn, MINUTE_MS, SAUDI_ZONE, type IsoDate } from '@marhala/core/time';
+import { dateIn, MINUTE_MS, offsetMinutes, SAUDI_ZONE } from '@marhala/core/time';
 import { findCurrentAndNext, getItemTitle, type Occurrence } from '@marhala/core/trip-summary';
 import type { ReactNode } from 'react';
 import { useCommon, useFormat, useLanguage } from '@/platform/i18n';
@@ -12,19 +12,20 @@ import { useItems } from './use-plan';
 interface OccurrenceRowProps {
   label: string;
   occurrence: Occurrence;
-  today: IsoDate;
+  now: number;
 }
 
-function OccurrenceRow({ label, occurrence, today }: OccurrenceRowProps): ReactNode {
+function OccurrenceRow({ label, occurrence, now }: OccurrenceRowProps): ReactNode {
   const t = useStrings();
   const format = useFormat();
   const language = useLanguage();
   const { item, date, time, group } = occurrence;
   const appearance = getItemAppearance(item);
+  const isPhoneOnSaudiTime = -new Date(now).getTimezoneOffset() === offsetMinutes(now, SAUDI_ZONE);
   const details = [
     label,
-    date !== today && format.date(date, 'weekdayLong'),
-    time,
+    date !== dateIn(now, SAUDI_ZONE) && format.date(date, 'weekdayLong'),
+    time && (isPhoneOnSaudiTime ? time : t('day.saudiTime', { time })),
     group && t(`party.${group}`),
   ];
   return (
@@ -47,12 +48,11 @@ export function CurrentAndNext({ trip }: { trip: SavedTrip }): ReactNode {
   const t = useStrings();
   const common = useCommon();
   const now = useNow(MINUTE_MS);
-  const today = dateIn(now, SAUDI_ZONE);
   const { current, next } = findCurrentAndNext(trip, useItems(trip), now);
   return (
     <>
-      {current && <OccurrenceRow label={t('day.now')} occurrence={current} today={today} />}
-      {next && <OccurrenceRow label={common('action.next')} occurrence={next} today={today} />}
+      {current && <OccurrenceRow label={t('day.now')} occurrence={current} now={now} />}
+      {next && <OccurrenceRow label={common('action.next')} occurrence={next} now={now} />}
     </>
   );
 }

@@ -13,7 +13,7 @@ export const PACE_ICONS: Record<Pace, IconName> = {
   intensive: 'speedometer',
 };
 
-export const CATEGORY_ICONS: Record<CataloguePlace['category'], IconName> = {
+const CATEGORY_ICONS: Record<CataloguePlace['category'], IconName> = {
   worship: 'book-open-page-variant-outline',
   mosque: 'mosque',
   site: 'map-marker-star-outline',
@@ -50,9 +50,13 @@ const CODE_ICONS: Partial<Record<RiteId | ActivityCode, IconName>> = {
   reviewRites: 'school-outline',
 };
 
+export function getPlaceIcon({ id, category }: CataloguePlace): IconName {
+  return id === 'extra-tawaf' ? 'rotate-left' : CATEGORY_ICONS[category];
+}
+
 export function getItemAppearance({ kind, riteId, activity, placeId }: ItineraryItem): Appearance {
   const { icon, tone } = KIND_APPEARANCES[kind];
   const code = riteId ?? activity;
   if (code) return { icon: CODE_ICONS[code] ?? icon, tone };
-  return { icon: placeId ? CATEGORY_ICONS[getPlace(placeId).category] : icon, tone };
+  return { icon: placeId ? getPlaceIcon(getPlace(placeId)) : icon, tone };
 }

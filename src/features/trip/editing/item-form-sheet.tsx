@@ -19,6 +19,10 @@ import { useStrings } from '../strings';
 // A stored title may be empty, meaning the translated one. The form always shows a title.
 const formSchema = itemFieldsSchema.extend({ title: requiredText(MAX_TITLE_LENGTH) });
 
+function formatHoursAndMinutes(minutes: number): string {
+  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+}
+
 interface ItemFormSheetProps {
   title: string;
   initialFields: ItemFields;
@@ -74,7 +78,8 @@ export function ItemFormSheet({
           min={0}
           max={MAX_ITEM_MINUTES}
           step={minutes.value < 60 ? 5 : 15}
-          format={format.duration}
+          detail={format.duration(minutes.value)}
+          format={formatHoursAndMinutes}
           onChange={minutes.onChange}
         />
       </Card>

@@ -5,7 +5,7 @@ import { getEffortText } from '@marhala/core/trip-text';
 import { useState, type ReactNode } from 'react';
 import { useFormat, useLanguage } from '@/platform/i18n';
 import { Button, GroupedList, ListRow, Sheet } from '@/ui';
-import { CATEGORY_ICONS } from '../icons';
+import { getPlaceIcon } from '../icons';
 import { useStrings } from '../strings';
 import { PlaceDetails } from './place-details';
 
@@ -46,7 +46,7 @@ export function PlacePicker({
         {options.map((option) => (
           <ListRow
             key={option.place.id}
-            icon={CATEGORY_ICONS[option.place.category]}
+            icon={getPlaceIcon(option.place)}
             title={getPlaceName(option.place.id, language)}
             detail={formatDetail(option)}
             onPress={() => setOpenPlaceId(option.place.id)}

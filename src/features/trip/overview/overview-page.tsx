@@ -73,7 +73,7 @@ function KeyDays({ keyDays }: { keyDays: KeyDay[] }): ReactNode {
             key={`${code}-${itemId}`}
             {...KEY_DAY_APPEARANCES[code]}
             title={getKeyDayText(code, language)}
-            value={format.date(date, 'weekdayShort')}
+            detail={`${format.date(date, 'weekdayLong')}, ${format.date(date, 'short')}`}
             onPress={() => selectPage(day)}
           />
         ))}

@@ -115,6 +115,7 @@ export const en = {
     now: 'Now',
     transfer: '{{from}} to {{to}}',
     returnTravel: 'Head back: {{travel}}',
+    saudiTime: '{{time}} Saudi time',
     anyTime: 'Any time',
     afterMidnight: 'After midnight',
     dayBefore: 'The day before',

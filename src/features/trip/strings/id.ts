@@ -113,6 +113,7 @@ export const id: Translation<typeof en> = {
     now: 'Sekarang',
     transfer: '{{from}} ke {{to}}',
     returnTravel: 'Kembali: {{travel}}',
+    saudiTime: '{{time}} waktu Saudi',
     anyTime: 'Kapan saja',
     afterMidnight: 'Lewat tengah malam',
     dayBefore: 'Sehari sebelumnya',

@@ -114,6 +114,7 @@ export const ms: Translation<typeof en> = {
     now: 'Sekarang',
     transfer: '{{from}} ke {{to}}',
     returnTravel: 'Pulang: {{travel}}',
+    saudiTime: '{{time}} waktu Saudi',
     anyTime: 'Bila-bila masa',
     afterMidnight: 'Selepas tengah malam',
     dayBefore: 'Sehari sebelumnya',
