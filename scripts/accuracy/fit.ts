@@ -9,6 +9,7 @@ import {
   type Place,
 } from '@marhala/core/prayer';
 import { clockIn, dateIn, instantAt } from '@marhala/core/time';
+import { format, resolveConfig } from 'prettier';
 import {
   getSeasonalTerms,
   MUIS_POINT,
@@ -113,7 +114,8 @@ const muis = fitOffsets(
   toSamples(read2026Timetable('muis-singapore'), SINGAPORE, 'muis', MUIS_POINT),
 );
 
-writeFileSync(
-  fromRoot('core/src/prayer/fitted-offsets.json'),
-  JSON.stringify({ ummAlQura, muis, jakim2026, jakim2027 }),
-);
+const outputPath = fromRoot('core/src/prayer/fitted-offsets.json');
+const json = JSON.stringify({ ummAlQura, muis, jakim2026, jakim2027 });
+void resolveConfig(outputPath)
+  .then((options) => format(json, { ...options, filepath: outputPath }))
+  .then((formattedJson) => writeFileSync(outputPath, formattedJson));
