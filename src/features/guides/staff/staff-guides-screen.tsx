@@ -2,7 +2,7 @@ import type { Mutawwif } from '@marhala/core/guides';
 import { useState, type ReactNode } from 'react';
 import { PagedList, RoleOnly } from '@/features/account';
 import { usePagedQuery, type QuerySpec } from '@/platform/backend';
-import { Card, Screen, Segments, StateView, Text } from '@/ui';
+import { Card, ChipGroup, Screen, StateView, Text } from '@/ui';
 import { GuideSummary } from '../list/guide-card';
 import { VERIFIED_GUIDES, WAITING_GUIDES } from '../queries';
 import { useStrings } from '../strings';
@@ -39,7 +39,7 @@ function GuideQueue(): ReactNode {
       <PagedList
         query={guides}
         header={
-          <Segments
+          <ChipGroup
             label={t('staff.status')}
             options={TABS.map((value) => ({ value, label: t(`staff.${value}`) }))}
             value={tab}
