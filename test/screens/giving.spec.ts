@@ -56,6 +56,9 @@ defineScreenTest('Giving history', async ({ page, captureScreen, selectLabel }) 
   await captureScreen('send-dua-status');
   await openPath(page, '/sacrifice/sample-aqiqah-1', 'Adam bin Irfan');
   await captureScreen('sacrifice-order');
+  await openPath(page, '/', 'RM 745.00');
+  await getButton(page, /RM\s745\.00/).scrollIntoViewIfNeeded();
+  await captureScreen('impact-card');
 });
 
 defineScreenTest('Giving for staff', async ({ page, captureScreen, selectLabel }) => {

@@ -10,7 +10,7 @@ import { settleStaffRefund } from './settlement';
 import { createWebhook } from './webhook';
 
 export { anonymizeOrders, changeOrderStatus, isOrderCreated, markRefundDue } from './orders';
-export type { OrderContext, OrderModule, PaymentHooks } from './payment-hooks';
+export type { OrderModule, PaymentHooks } from './payment-hooks';
 
 export function createCheckoutModule(
   { payments: gateway }: Services,

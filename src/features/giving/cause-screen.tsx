@@ -49,7 +49,13 @@ function CauseHero({ cause }: { cause: Cause }): ReactNode {
             {t('cause.ofGoal', { goal: format.money(cause.goalCents, cause.currency) })}
           </Text>
         </Column>
-        <Ring progress={percentRaised / 100} size={80} color="heroGold" track="heroShade">
+        <Ring
+          progress={percentRaised / 100}
+          size={68}
+          stroke={6}
+          color="heroGold"
+          track="heroShade"
+        >
           <Text variant="heading" color="onHero" maxFontSizeMultiplier={1.2}>
             {percentRaised}%
           </Text>

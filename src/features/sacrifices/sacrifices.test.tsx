@@ -26,5 +26,5 @@ test('an inactive animal is not offered', async () => {
 test('a Qurban names its Eid', async () => {
   const user = await openApp('/sacrifice');
   await user.press(await screen.findByRole('radio', { name: 'Qurban' }));
-  expect(await screen.findByRole('heading', { name: /^Eid al-Adha \d{4} AH$/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: /^Eid al-Adha \d{4}\sAH$/ })).toBeOnTheScreen();
 });

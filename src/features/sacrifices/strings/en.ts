@@ -22,7 +22,7 @@ export const en = {
     performed: 'Performed',
     proof_sent: 'Proof sent',
   },
-  eid: 'Eid al-Adha {{year}} AH',
+  eid: 'Eid al-Adha {{year}}\u00A0AH',
   completePayment: 'Complete the payment',
   guidance: {
     aqiqahTitle: 'In thanks for a child',

@@ -22,7 +22,7 @@ export const id: Translation<typeof en> = {
     performed: 'Dilaksanakan',
     proof_sent: 'Bukti terkirim',
   },
-  eid: 'Iduladha {{year}} H',
+  eid: 'Iduladha {{year}}\u00A0H',
   completePayment: 'Selesaikan pembayaran',
   guidance: {
     aqiqahTitle: 'Wujud syukur atas kelahiran',

@@ -22,7 +22,7 @@ export const ms: Translation<typeof en> = {
     performed: 'Disempurnakan',
     proof_sent: 'Bukti dihantar',
   },
-  eid: 'Aidiladha {{year}} H',
+  eid: 'Aidiladha {{year}}\u00A0H',
   completePayment: 'Selesaikan bayaran',
   guidance: {
     aqiqahTitle: 'Tanda syukur atas kelahiran',
