@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@marhala/core/time';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useLanguage } from '@/platform/i18n';
 import { useNow } from '@/platform/visibility';
 import {
@@ -105,14 +105,21 @@ function SearchResults({ query, onClear }: { query: string; onClear(): void }): 
 export function DuasScreen(): ReactNode {
   const t = useStrings();
   const [query, setQuery] = useState('');
+  // The first letters match most duas. Deferring that long list keeps typing responsive.
+  const deferredQuery = useDeferredValue(query.trim());
+  const content = useMemo(
+    () =>
+      deferredQuery ? (
+        <SearchResults query={deferredQuery} onClear={() => setQuery('')} />
+      ) : (
+        <CategoryBrowser />
+      ),
+    [deferredQuery],
+  );
   return (
     <Screen title={t('title')}>
       <SearchField label={t('search.label')} value={query} onChangeText={setQuery} />
-      {query.trim() ? (
-        <SearchResults query={query} onClear={() => setQuery('')} />
-      ) : (
-        <CategoryBrowser />
-      )}
+      {content}
     </Screen>
   );
 }

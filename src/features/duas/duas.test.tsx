@@ -54,3 +54,10 @@ test.each(['/duas/constructor', '/duas/umrah/sleep'])('%s is not found', async (
   await openApp(link);
   expect(screen.getByRole('button', { name: 'Go to Home' })).toBeOnTheScreen();
 });
+
+test('a search result opens its dua', async () => {
+  const user = await openApp('/duas');
+  await user.paste(screen.getByLabelText('Search the duas'), 'sleep');
+  await user.press(await screen.findByText('Before sleep'));
+  expect(await screen.findByRole('heading', { name: 'Before sleep' })).toBeOnTheScreen();
+});

@@ -22,7 +22,7 @@ export function isProgressExpired(setId: SetId, updatedAt: number, now: number):
   return idleMs > NEW_DAY_IDLE_TIMEOUT_MS && !dayjs(updatedAt).isSame(now, 'day');
 }
 
-export function isDuaComplete(dua: Dua, counts: DuaCounts): boolean {
+function isDuaComplete(dua: Dua, counts: DuaCounts): boolean {
   return (counts[dua.id] ?? 0) >= dua.repeatCount;
 }
 
