@@ -2,7 +2,7 @@ import type { PushContent, PushToken } from '@marhala/core/push';
 
 export const MAX_BATCH_SIZE = 500;
 
-export type PushMessage = PushToken & PushContent;
+type PushMessage = PushToken & PushContent;
 
 export interface PushSender {
   /**

@@ -6,7 +6,7 @@ import { db, rowOf } from '../lib/database';
 import { MAX_BATCH_SIZE } from './sender';
 
 /** `pushTokens/{id}`. A device has one only while its notifications are on. */
-export interface PushRegistration extends PushToken {
+interface PushRegistration extends PushToken {
   /** SHA-256 of `token`, which may contain characters that a document id cannot. */
   id: string;
   language: Language;

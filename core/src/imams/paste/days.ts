@@ -65,7 +65,9 @@ function matchesDate(tokens: string[], date: IsoDate): boolean {
   // Any other word becomes NaN, which no sequence contains.
   const numbers = tokens.filter((token) => !isWeekday(token) && !isMonth(token)).map(Number);
   return listNumberSequences(date, tokens.some(isWeekday), tokens.some(isMonth)).some(
-    (sequence) => sequence.join() === numbers.join(),
+    (sequence) =>
+      sequence.length === numbers.length &&
+      sequence.every((value, index) => value === numbers[index]),
   );
 }
 
