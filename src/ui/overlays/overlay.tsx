@@ -1,9 +1,9 @@
+import { useIsFocused } from 'expo-router';
 import { Fragment, useEffect, useId, useState, type ReactNode } from 'react';
 import {
   AccessibilityInfo,
   Animated,
   KeyboardAvoidingView,
-  Modal,
   Platform,
   StyleSheet,
   View,
@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme/theme';
 import { size, space, entrance } from '../theme/tokens';
 import { BASE_LAYER, openLayer, useLayers } from './layers';
+import { StackableModal } from './stackable-modal';
 import { Toaster } from './toast';
 
 /** Draws the toast, and whatever was presented, while this layer is the topmost. */
@@ -38,7 +39,7 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-export function Overlay({ label, place, onClose, style, children }: OverlayProps): ReactNode {
+function VisibleOverlay({ label, place, onClose, style, children }: OverlayProps): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const layer = useId();
@@ -56,12 +57,8 @@ export function Overlay({ label, place, onClose, style, children }: OverlayProps
   }, [translateY]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+    <StackableModal
       aria-label={label}
-      // iOS and Android hide a covered modal from screen readers by themselves.
       aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onClose}
     >
@@ -74,13 +71,21 @@ export function Overlay({ label, place, onClose, style, children }: OverlayProps
         behavior="padding"
         style={[styles.stage, styles[place], { paddingTop: top + space.xl }]}
       >
-        <Animated.View style={[styles.panel, style, { transform: [{ translateY }] }]}>
+        <Animated.View
+          aria-hidden={isCovered}
+          style={[styles.panel, style, { transform: [{ translateY }] }]}
+        >
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
       <LayerHost layer={layer} />
-    </Modal>
+    </StackableModal>
   );
+}
+
+/** Hidden while its screen is unfocused, as it would otherwise cover a screen that a push opens. */
+export function Overlay(props: OverlayProps): ReactNode {
+  return useIsFocused() && <VisibleOverlay {...props} />;
 }
 
 const useStyles = makeStyles(({ color }) => ({

@@ -1,0 +1,1 @@
+export { NativeModal as StackableModal } from './native-modal';
