@@ -5,8 +5,10 @@ import {
   getVisibleText,
   restartOffline,
   signIn,
+  submitTestAccount,
   test,
 } from '../support/browser';
+import { createPendingSacrifice } from '../support/giving';
 import { createPlan } from '../support/saved-plan';
 import {
   addCustomItem,
@@ -188,4 +190,15 @@ test.describe('two devices', () => {
     await expect(getVisibleText(secondPage, 'Your Umrah, day by day')).toBeVisible();
     await expect.poll(async () => (await itemCollection.get()).size).toBe(0);
   });
+});
+
+test('signing in to another account asks before discarding unsent edits', async ({ page }) => {
+  await page.route('**/google.firestore.v1.Firestore/Write/**', (route) => route.abort());
+  await signInWithPlan(page);
+  const otherUser = await createUser();
+  const { orderId } = await createPendingSacrifice(otherUser);
+  await page.goto(`/sacrifice/${orderId}`);
+  await getButton(page, 'Sign in').click();
+  await submitTestAccount(page, otherUser);
+  await expect(page.getByRole('dialog', { name: 'This is another account' })).toBeVisible();
 });

@@ -52,12 +52,16 @@ export const getButton = (scope, name) => scope.getByRole('button', { name, exac
 export const getVisibleText = (scope, text, options) =>
   scope.getByText(text, options).filter({ visible: true });
 
-/** Goes through the sign-in sheet that is already open. */
-export async function finishSignIn(page, user) {
+export async function submitTestAccount(page, user) {
   await page.getByRole('button', { name: /Google/ }).click();
   await page.getByLabel('Account name').fill(user.name);
   await page.getByLabel('Account email').fill(user.email);
   await getButton(page, 'Use this account').click();
+}
+
+/** Goes through the sign-in sheet that is already open. */
+export async function finishSignIn(page, user) {
+  await submitTestAccount(page, user);
   await expect(page.getByRole('dialog', { name: /^(Sign in|Log masuk|Masuk)$/ })).toBeHidden({
     timeout: 30_000,
   });

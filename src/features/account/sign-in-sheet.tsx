@@ -10,6 +10,7 @@ import {
   Banner,
   Button,
   Column,
+  confirm,
   Hero,
   IconWell,
   Kaaba,
@@ -20,6 +21,7 @@ import {
   Text,
 } from '@/ui';
 import { currentProfile, useAccount } from './account-store';
+import { hasUnsentEdits } from './sign-out';
 import { useStrings } from './strings';
 
 const BENEFITS = [
@@ -28,15 +30,25 @@ const BENEFITS = [
   { key: 'services', icon: 'passport' },
 ] as const;
 
-async function signIn(identity: Identity): Promise<Profile | null> {
+async function signIn(
+  identity: Identity,
+  confirmDataLoss: (previousProfile: Profile) => Promise<boolean>,
+): Promise<Profile | null> {
   if (!(await identity.signIn(googleSignIn))) return null;
   const profile = await callServer(createProfile, {}).catch(async (error: unknown) => {
     // A sign-in without a Profile can do nothing, so the user stays a plain guest.
     await signOutOfBackend();
     throw error;
   });
-  const lapsed = currentProfile();
-  if (lapsed && lapsed.id !== profile.id) await clearDevice('account');
+  const previousProfile = currentProfile();
+  if (previousProfile && previousProfile.id !== profile.id) {
+    if (hasUnsentEdits() && !(await confirmDataLoss(previousProfile))) {
+      await signOutOfBackend();
+      await identity.signOut();
+      return null;
+    }
+    await clearDevice('account');
+  }
   useAccount.setState({ profile });
   return profile;
 }
@@ -48,9 +60,17 @@ function SignInSheet({ onClose }: { onClose(profile: Profile | null): void }): R
   const { identity } = useServices();
   const [state, setState] = useState<'idle' | 'busy' | 'failed'>('idle');
 
-  const begin = (): void => {
+  const confirmDataLoss = ({ displayName }: Profile): Promise<boolean> =>
+    confirm({
+      title: t('switchAccount.title'),
+      message: t('switchAccount.message', { name: displayName }),
+      confirmLabel: t('switchAccount.confirm'),
+      destructive: true,
+    });
+
+  const startSignIn = (): void => {
     setState('busy');
-    signIn(identity).then(
+    signIn(identity, confirmDataLoss).then(
       (profile) => (profile ? onClose(profile) : setState('idle')),
       () => setState('failed'),
     );
@@ -69,7 +89,7 @@ function SignInSheet({ onClose }: { onClose(profile: Profile | null): void }): R
             label={state === 'failed' ? common('action.retry') : t('signIn.google')}
             busy={state === 'busy'}
             disabled={!online}
-            onPress={begin}
+            onPress={startSignIn}
           />
           <Button variant="text" label={t('signIn.stayGuest')} onPress={() => onClose(null)} />
         </>

@@ -13,6 +13,10 @@ export function warnBeforeSignOut(hasUnsent: () => boolean): void {
   unsentChecks.push(hasUnsent);
 }
 
+export function hasUnsentEdits(): boolean {
+  return unsentChecks.some((hasUnsent) => hasUnsent());
+}
+
 /** Ends the sign-in and removes the account's data from the device. */
 export async function leaveAccount(identity: Identity): Promise<void> {
   await clearDevice('account');
@@ -25,7 +29,7 @@ export function useSignOut(): () => Promise<void> {
   const common = useCommon();
   const { identity } = useServices();
   return async () => {
-    const unsent = unsentChecks.some((hasUnsent) => hasUnsent());
+    const unsent = hasUnsentEdits();
     const agreed = await confirm({
       title: t('signOut.title'),
       message: t(unsent ? 'signOut.unsent' : 'signOut.message'),

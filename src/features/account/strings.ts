@@ -21,6 +21,12 @@ export const [useStrings] = defineStrings('account', {
         'Some trip edits have not reached your account yet. If you sign out now, they are lost.',
       confirm: 'Sign out',
     },
+    switchAccount: {
+      title: 'This is another account',
+      message:
+        'Some trip edits have not reached the account of {{name}} yet. If you switch, they are lost.',
+      confirm: 'Switch account',
+    },
     gate: { title: 'Sign in to continue', message: 'This is kept in your account.' },
     denied: { message: 'Your sign-in has ended, or this belongs to another account.' },
     only: {
@@ -49,6 +55,12 @@ export const [useStrings] = defineStrings('account', {
         'Ada suntingan perjalanan yang belum sampai ke akaun anda. Jika log keluar sekarang, ia akan hilang.',
       confirm: 'Log keluar',
     },
+    switchAccount: {
+      title: 'Ini akaun lain',
+      message:
+        'Ada suntingan perjalanan yang belum sampai ke akaun {{name}}. Jika bertukar akaun, ia akan hilang.',
+      confirm: 'Tukar akaun',
+    },
     gate: { title: 'Log masuk untuk meneruskan', message: 'Ini disimpan dalam akaun anda.' },
     denied: { message: 'Log masuk anda telah tamat, atau ini milik akaun lain.' },
     only: {
@@ -76,6 +88,12 @@ export const [useStrings] = defineStrings('account', {
       unsent:
         'Ada perubahan perjalanan yang belum sampai ke akun Anda. Jika keluar sekarang, perubahan itu hilang.',
       confirm: 'Keluar',
+    },
+    switchAccount: {
+      title: 'Ini akun lain',
+      message:
+        'Ada perubahan perjalanan yang belum sampai ke akun {{name}}. Jika berganti akun, perubahan itu hilang.',
+      confirm: 'Ganti akun',
     },
     gate: { title: 'Masuk untuk melanjutkan', message: 'Ini tersimpan di akun Anda.' },
     denied: { message: 'Masa masuk Anda telah berakhir, atau ini milik akun lain.' },
