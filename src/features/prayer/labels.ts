@@ -3,6 +3,7 @@ import { getJakimZoneOnDate, resolveMethod, type Place, type TimeName } from '@m
 import { dateIn, isFriday, MINUTE_MS, offsetMinutes, type IsoDate } from '@marhala/core/time';
 import dayjs from 'dayjs';
 import { commonIn, currentLanguage, useFormat, useLanguage } from '@/platform/i18n';
+import { isDeviceTimeZone } from '@/platform/time-zone';
 import { useNow } from '@/platform/visibility';
 import type { IconName } from '@/ui';
 import { usePlace } from './place/place-store';
@@ -50,8 +51,7 @@ export function formatTimeZone(timeZone: string, instant: number): string {
 /** Names the place's time zone, or returns undefined when the device shows the same time. */
 export function useForeignZoneLabel(place: Place, instant: number): string | undefined {
   const t = useStrings();
-  const deviceOffset = -new Date(instant).getTimezoneOffset();
-  if (offsetMinutes(instant, place.timeZone) === deviceOffset) return undefined;
+  if (isDeviceTimeZone(place.timeZone, instant)) return undefined;
   return t('source.timeZone', { place: place.name, zone: formatTimeZone(place.timeZone, instant) });
 }
 

@@ -5,7 +5,7 @@ import { useLocationTracking } from './place/use-location-tracking';
 import { updatePrayerSettings, usePrayerSettings } from './settings/settings-store';
 import { useSelectedDateReset } from './times/view-store';
 
-/** Ignores a method that only a newer version of the app knows. */
+/** Ignores a `profileMethod` that is not in `METHOD_SETTINGS`, as a newer release may write. */
 function applyProfileMethod(profileMethod: string): void {
   const method = METHOD_SETTINGS.find((known) => known === profileMethod);
   if (method) updatePrayerSettings({ method });

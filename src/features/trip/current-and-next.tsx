@@ -1,7 +1,8 @@
-import { dateIn, MINUTE_MS, offsetMinutes, SAUDI_ZONE } from '@marhala/core/time';
+import { dateIn, MINUTE_MS, SAUDI_ZONE } from '@marhala/core/time';
 import { findCurrentAndNext, getItemTitle, type Occurrence } from '@marhala/core/trip-summary';
 import type { ReactNode } from 'react';
 import { useCommon, useFormat, useLanguage } from '@/platform/i18n';
+import { isDeviceTimeZone } from '@/platform/time-zone';
 import { useNow } from '@/platform/visibility';
 import { Column, Divider, IconWell, Row, Text } from '@/ui';
 import { getItemAppearance } from './icons';
@@ -21,7 +22,7 @@ function OccurrenceRow({ label, occurrence, now }: OccurrenceRowProps): ReactNod
   const language = useLanguage();
   const { item, date, time, group } = occurrence;
   const appearance = getItemAppearance(item);
-  const isPhoneOnSaudiTime = -new Date(now).getTimezoneOffset() === offsetMinutes(now, SAUDI_ZONE);
+  const isPhoneOnSaudiTime = isDeviceTimeZone(SAUDI_ZONE, now);
   const details = [
     label,
     date !== dateIn(now, SAUDI_ZONE) && format.date(date, 'weekdayLong'),

@@ -90,6 +90,17 @@ function AlertOptions({ place }: { place: Place }): ReactNode {
   return (
     <>
       <StatusBanner place={place} />
+      {openExactAlarmSettings && (
+        <GroupedList>
+          <ListRow
+            icon="alarm-check"
+            tone="gold"
+            title={t('alerts.exact')}
+            detail={t('alerts.exactHelp')}
+            onPress={openExactAlarmSettings}
+          />
+        </GroupedList>
+      )}
       <GroupedList>
         <SwitchRow
           icon="bell-ring-outline"
@@ -127,17 +138,6 @@ function AlertOptions({ place }: { place: Place }): ReactNode {
             onChange={(minutes) => useAlertSettings.setState({ leadMinutes: minutes })}
           />
         </Section>
-      )}
-      {openExactAlarmSettings && (
-        <GroupedList>
-          <ListRow
-            icon="alarm-check"
-            tone="gold"
-            title={t('alerts.exact')}
-            detail={t('alerts.exactHelp')}
-            onPress={openExactAlarmSettings}
-          />
-        </GroupedList>
       )}
     </>
   );

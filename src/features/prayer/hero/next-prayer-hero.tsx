@@ -7,6 +7,7 @@ import { useLanguage } from '@/platform/i18n';
 import { Button, Column, Hero, Icon, IconWell, makeStyles, radius, Row, space, Text } from '@/ui';
 import { getPrayerName } from '../labels';
 import { useLocationStatus } from '../place/locate';
+import { OutdatedPlaceBanner } from '../place/outdated-place-banner';
 import { locateOrPickPlace, pickPlace } from '../place/place-picker';
 import { usePlace } from '../place/place-store';
 import { usePrayerSettings } from '../settings/settings-store';
@@ -89,7 +90,13 @@ function MissingPlaceHero(): ReactNode {
 
 export function NextPrayerHero(): ReactNode {
   const place = usePlace();
-  return place ? <LocatedHero place={place} /> : <MissingPlaceHero />;
+  if (!place) return <MissingPlaceHero />;
+  return (
+    <>
+      <LocatedHero place={place} />
+      <OutdatedPlaceBanner place={place} requiresTimeZoneChange />
+    </>
+  );
 }
 
 const useStyles = makeStyles(({ color }) => ({

@@ -26,13 +26,13 @@ interface CityListProps {
   places?: PlacesModule;
 }
 
-const WELL_SIZE = 40;
+const ICON_CONTAINER_SIZE = 40;
 const LANDMARK_SIZE = 30;
 
 function CityIcon({ city, icon }: { city: Place; icon: IconName }): ReactNode {
   const styles = useStyles();
   const holyCity = findHolyCity(city);
-  if (!holyCity) return <IconWell icon={icon} tone="muted" size={WELL_SIZE} />;
+  if (!holyCity) return <IconWell icon={icon} tone="muted" size={ICON_CONTAINER_SIZE} />;
   const Landmark = holyCity === 'mecca' ? Kaaba : GreenDome;
   return (
     <View style={styles.well}>
@@ -92,8 +92,8 @@ export function PlacesFallback({
 
 const useStyles = makeStyles(({ tint }) => ({
   well: {
-    width: WELL_SIZE,
-    height: WELL_SIZE,
+    width: ICON_CONTAINER_SIZE,
+    height: ICON_CONTAINER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.md,

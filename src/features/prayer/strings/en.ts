@@ -27,6 +27,8 @@ export const en = {
     changeSpoken: 'Change place',
     manual: 'chosen by you',
     automatic: 'your location',
+    saudiTime:
+      'Your phone is on Saudi time, but prayer times, alerts and the Qibla are for {{place}}.',
     stale:
       "We couldn't check your location, so these times are for {{place}}, your last place. If you have travelled, tap Change.",
   },

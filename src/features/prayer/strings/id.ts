@@ -30,6 +30,8 @@ export const id: Translation<typeof en> = {
     changeSpoken: 'Ubah tempat',
     manual: 'pilihan Anda',
     automatic: 'lokasi Anda',
+    saudiTime:
+      'Ponsel Anda memakai waktu Saudi, tetapi waktu salat, pengingat, dan kiblat masih untuk {{place}}.',
     stale:
       'Lokasi Anda tidak dapat diperiksa, jadi waktu ini untuk {{place}}, tempat terakhir Anda. Jika Anda sudah bepergian, ketuk Ubah.',
   },

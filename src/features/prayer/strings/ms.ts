@@ -30,6 +30,8 @@ export const ms: Translation<typeof en> = {
     changeSpoken: 'Tukar tempat',
     manual: 'pilihan anda',
     automatic: 'lokasi anda',
+    saudiTime:
+      'Telefon anda mengikut waktu Saudi, tetapi waktu solat, peringatan dan kiblat adalah untuk {{place}}.',
     stale:
       'Lokasi anda tidak dapat disemak, jadi waktu ini untuk {{place}}, tempat terakhir anda. Jika anda sudah berada di tempat lain, tekan Tukar.',
   },

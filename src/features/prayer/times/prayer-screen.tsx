@@ -11,7 +11,6 @@ import { memo, useDeferredValue, type ReactNode } from 'react';
 import { ImamSchedule } from '@/features/imams';
 import { useCommon, useFormat } from '@/platform/i18n';
 import {
-  Banner,
   Button,
   Column,
   GreenDome,
@@ -26,10 +25,10 @@ import {
 import { NextPrayerSummary, usePrayerStatus } from '../hero/next-prayer-summary';
 import { PlaceHeading } from '../hero/place-heading';
 import { joinLabels, useHijriLabel } from '../labels';
-import { useLocationStatus } from '../place/locate';
+import { OutdatedPlaceBanner } from '../place/outdated-place-banner';
 import { pickPlace } from '../place/place-picker';
 import { MissingPlaceView } from '../place/place-required';
-import { usePlace, usePlaceStore } from '../place/place-store';
+import { usePlace } from '../place/place-store';
 import { usePrayerSettings } from '../settings/settings-store';
 import { useStrings } from '../strings';
 import { DayTimes } from './day-times';
@@ -38,20 +37,6 @@ import { PrayerLinks } from './prayer-links';
 import { useViewStore } from './view-store';
 
 const MemoizedImamSchedule = memo(ImamSchedule);
-
-function StaleLocationBanner({ place }: { place: Place }): ReactNode {
-  const t = useStrings();
-  const isManual = usePlaceStore((state) => state.isManual);
-  const lastResult = useLocationStatus((status) => status.lastResult);
-  if (isManual || !lastResult || lastResult === 'located') return null;
-  return (
-    <Banner
-      tone="warning"
-      icon="map-marker-off-outline"
-      message={t('place.stale', { place: place.name })}
-    />
-  );
-}
 
 function HeroAccessory({ city }: { city?: HolyCity }): ReactNode {
   const t = useStrings();
@@ -112,13 +97,13 @@ function PlaceTimes({ place, city }: { place: Place; city?: HolyCity }): ReactNo
         <PlaceHeading place={place} date={status.today} trailing={<HeroAccessory city={city} />} />
         <NextPrayerSummary place={place} status={status} />
       </Hero>
-      {!city && <StaleLocationBanner place={place} />}
+      {!city && <OutdatedPlaceBanner place={place} />}
       <DaySection place={place} status={status} />
     </>
   );
 }
 
-/** It is below the fold, so its props are deferred until the prayer times have been drawn. */
+/** Outside the initial viewport, so its props are deferred until the prayer times render. */
 function ImamSection({ city }: { city?: HolyCity }): ReactNode {
   const deferredCity = useDeferredValue(city);
   const deferredDate = useDeferredValue(useViewStore((view) => view.selectedDate));

@@ -26,8 +26,8 @@ export const TimeRow = memo(function TimeRow({
   const t = useStrings();
   const styles = useStyles();
   const markerLabel = marker && t(`day.${marker}`);
-  const restingColor = isPrayer ? 'text' : 'muted';
-  const color = marker === 'current' ? 'accent' : restingColor;
+  const defaultColor = isPrayer ? 'text' : 'muted';
+  const color = marker === 'current' ? 'accent' : defaultColor;
   return (
     <View
       accessible
