@@ -7,6 +7,13 @@ import { loadDeviceState } from '@/platform/storage';
 import { LayerHost, makeStyles, size, ThemeProvider, useTextFonts } from '@/ui';
 import { Background } from './background';
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  animation: 'slide_from_right',
+  // iOS 26 enables it by default, so a sliding tap would leave the round counter.
+  fullScreenGestureEnabled: false,
+} as const;
+
 interface RootLayoutProps {
   /** Called once the first screen has had time to draw. */
   onSettled(): void;
@@ -30,7 +37,7 @@ function AppColumn({ onSettled }: RootLayoutProps): ReactNode {
   return (
     <View style={styles.window}>
       <View role="main" style={styles.column}>
-        <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
+        <Stack screenOptions={SCREEN_OPTIONS} />
         <LayerHost />
       </View>
       <Background onStart={onSettled} />

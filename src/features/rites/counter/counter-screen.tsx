@@ -11,6 +11,7 @@ import { Button, confirm, goBack, Row, Screen, Sheet, space } from '@/ui';
 import { RITES } from '../catalogue';
 import { RiteNotFoundScreen } from '../rite-not-found-screen';
 import { useStrings } from '../strings';
+import { CountWarning } from './count-warning';
 import { CounterButton } from './counter-button';
 import { isCountedRiteId, ROUND_COUNT, type CountedRiteId } from './rounds';
 import { addRound, removeLastRound, resetRounds, useRoundsStore } from './rounds-store';
@@ -133,6 +134,7 @@ function RoundCounter({ riteId }: { riteId: CountedRiteId }): ReactNode {
       {/* Without bounce, a tap that slides while walking is not taken for a scroll. */}
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <CounterButton riteId={riteId} completedRounds={completedRounds} onPress={countRound} />
+        <CountWarning roundTimes={roundTimes} now={now} />
       </ScrollView>
     </Screen>
   );
@@ -144,5 +146,5 @@ export function CounterScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: space.lg, paddingBottom: space.md },
+  content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
 });

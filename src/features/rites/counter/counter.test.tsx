@@ -1,8 +1,10 @@
+import { DAY_MS } from '@marhala/core/time';
 import { screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { haptics } from '@/platform/haptics';
 import { clearDevice } from '@/platform/storage';
 import { openApp } from '../../../../test/support/phone';
+import { addRound } from './rounds-store';
 
 jest.mock('@/platform/haptics');
 jest.mock('expo-keep-awake');
@@ -37,6 +39,17 @@ test('Undo after an eighth tap returns to 6', async () => {
   const user = await countRounds('tawaf', 8);
   await user.press(screen.getByRole('button', { name: 'Undo' }));
   expect(getCounter()).toHaveAccessibleName('6 of 7 rounds done');
+});
+
+test('two taps in quick succession show a warning', async () => {
+  await countRounds('tawaf', 2);
+  expect(screen.getByText(/last two taps were moments apart/)).toBeOnTheScreen();
+});
+
+test('a count from an earlier day shows a warning', async () => {
+  addRound('tawaf', Date.now() - 2.5 * DAY_MS);
+  await openApp('/rites/tawaf/counter');
+  expect(screen.getByText(/This count is from 2 days ago/)).toBeOnTheScreen();
 });
 
 test('a cancelled reset keeps the count', async () => {

@@ -21,6 +21,8 @@ export const [useCounterStrings] = defineStrings('round-counter', {
     reset: 'Reset',
     resetQuestion: 'Reset the count?',
     resetWarning: 'Your count of {{completed}} will go back to zero.',
+    oldCount: 'This count is from {{ago}}. If you are starting again, tap Reset.',
+    doubleTap: 'Your last two taps were moments apart. If one was a mistake, tap Undo.',
     keepCount: 'Keep my count',
     guidance: {
       tawafStart:
@@ -60,6 +62,8 @@ export const [useCounterStrings] = defineStrings('round-counter', {
     reset: 'Set semula',
     resetQuestion: 'Set semula kiraan?',
     resetWarning: 'Kiraan anda, iaitu {{completed}}, akan kembali ke sifar.',
+    oldCount: 'Kiraan ini dibuat {{ago}}. Jika anda baru bermula, set semula dahulu.',
+    doubleTap: 'Dua ketikan terakhir sangat rapat. Jika salah satunya tersilap, buat asal.',
     keepCount: 'Kekalkan kiraan',
     guidance: {
       tawafStart:
@@ -100,6 +104,8 @@ export const [useCounterStrings] = defineStrings('round-counter', {
     reset: 'Atur ulang',
     resetQuestion: 'Atur ulang hitungan?',
     resetWarning: 'Hitungan Anda, yaitu {{completed}}, akan kembali ke nol.',
+    oldCount: 'Hitungan ini dari {{ago}}. Jika Anda baru mulai, atur ulang dahulu.',
+    doubleTap: 'Dua ketukan terakhir sangat berdekatan. Jika salah satunya keliru, urungkan.',
     keepCount: 'Pertahankan hitungan',
     guidance: {
       tawafStart:
