@@ -1,6 +1,7 @@
 import { getTurn, type Turn } from '@marhala/core/qibla';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useAnnouncement } from '@/platform/announcement';
 import { haptics } from '@/platform/haptics';
 import type { Heading } from '@/platform/heading';
 import { Banner, Column, Icon, makeStyles, radius, Row, space, Text, type IconName } from '@/ui';
@@ -23,6 +24,7 @@ function TurnInstruction({ turn }: { turn: Turn }): ReactNode {
   const isAligned = turn === 'aligned';
   const color = isAligned ? 'onAccent' : 'text';
 
+  useAnnouncement(t(`turn.${turn}`));
   useEffect(() => {
     if (isAligned) haptics.success();
   }, [isAligned]);

@@ -33,6 +33,10 @@ function toUpVector({ x, y, z }: Vector): Vector {
   return Platform.OS === 'ios' ? { x: -x, y: -y, z: -z } : { x, y, z };
 }
 
+function combineSubscriptions(...subscriptions: HeadingSubscription[]): HeadingSubscription {
+  return { remove: () => subscriptions.forEach((subscription) => subscription.remove()) };
+}
+
 function watchMagnetometer(listener: HeadingListener): HeadingSubscription {
   let up: Vector = { x: 0, y: 0, z: 1 };
   Accelerometer.setUpdateInterval(SENSOR_INTERVAL_MS);
@@ -47,12 +51,24 @@ function watchMagnetometer(listener: HeadingListener): HeadingSubscription {
       needsCalibration: isFieldDistorted(field),
     });
   });
-  return {
-    remove() {
-      accelerometerSubscription.remove();
-      magnetometerSubscription.remove();
+  return combineSubscriptions(accelerometerSubscription, magnetometerSubscription);
+}
+
+async function watchSystemCompass(listener: HeadingListener): Promise<HeadingSubscription> {
+  // On Android, `accuracy` can be the accelerometer's, so the field strength is checked as well.
+  let isDistorted = false;
+  const headingSubscription = await watchHeadingAsync(
+    (reading) => {
+      const heading = toHeading(reading);
+      listener({ ...heading, needsCalibration: heading.needsCalibration || isDistorted });
     },
-  };
+    () => listener(null),
+  );
+  if (Platform.OS !== 'android') return headingSubscription;
+  const magnetometerSubscription = Magnetometer.addListener((field) => {
+    isDistorted = isFieldDistorted(field);
+  });
+  return combineSubscriptions(headingSubscription, magnetometerSubscription);
 }
 
 /** Rejects if the device has no magnetometer. */
@@ -62,10 +78,7 @@ export async function watchHeading(listener: HeadingListener): Promise<HeadingSu
   const { granted } = await getForegroundPermissionsAsync();
   if (!granted) return watchMagnetometer(listener);
   try {
-    return await watchHeadingAsync(
-      (reading) => listener(toHeading(reading)),
-      () => listener(null),
-    );
+    return await watchSystemCompass(listener);
   } catch {
     return watchMagnetometer(listener);
   }

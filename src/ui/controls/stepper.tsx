@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { haptics } from '@/platform/haptics';
 import { useCommon } from '@/platform/i18n';
 import { Column, Row } from '../basics/flow';
@@ -29,9 +29,11 @@ export function Stepper({
   onChange,
 }: StepperProps): ReactNode {
   const t = useCommon();
-  const move = (by: number): void => {
+  const changeValue = (delta: number): void => {
+    const nextValue = Math.min(max, Math.max(min, value + delta));
     haptics.select();
-    onChange(Math.min(max, Math.max(min, value + by)));
+    AccessibilityInfo.announceForAccessibility(format(nextValue));
+    onChange(nextValue);
   };
   return (
     <Row role="group" aria-label={label} gap="xs">
@@ -48,7 +50,7 @@ export function Stepper({
         variant="tonal"
         label={t('action.decrease', { label })}
         disabled={value <= min}
-        onPress={() => move(-step)}
+        onPress={() => changeValue(-step)}
       />
       <Text variant="heading" center tabular aria-live="polite" style={styles.value}>
         {format(value)}
@@ -58,7 +60,7 @@ export function Stepper({
         variant="tonal"
         label={t('action.increase', { label })}
         disabled={value >= max}
-        onPress={() => move(step)}
+        onPress={() => changeValue(step)}
       />
     </Row>
   );

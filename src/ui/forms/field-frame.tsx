@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '@/platform/announcement';
 import { Column, Row } from '../basics/flow';
 import { Icon } from '../basics/icon';
 import { Text } from '../basics/text';
@@ -37,6 +38,7 @@ export function FieldFrame({ label, help, error, count, children }: FieldFramePr
 }
 
 export function FieldError({ message }: { message: string }): ReactNode {
+  useAnnouncement(message);
   return (
     <Row gap="sm" align="flex-start">
       <Icon name="alert-circle" size={20} color="danger" />
