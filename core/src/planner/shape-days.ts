@@ -27,7 +27,7 @@ const LIGHT_DAY_START_TIME = '09:30';
 
 export type DayType = 'arrival' | 'transfer' | 'departure' | 'full';
 
-/** The room that one day of a stay has for visits. */
+/** The visit capacity of one day of a stay. */
 export interface DayFrame extends CityDay {
   type: DayType;
   /** How many visits the planner may add. */

@@ -29,7 +29,7 @@ interface TimedItem extends Interval {
   item: ItineraryItem;
 }
 
-/** What retiming needs to know about one day. */
+/** Retiming constraints for one day. */
 interface DayRules {
   /** The least time between two consecutive items. Undefined stands for the hotel. */
   getGap: (from: TimedItem | undefined, to: TimedItem | undefined) => number;
@@ -97,7 +97,7 @@ function assignPositions(before: TimedItem[], after: TimedItem[], rules: DayRule
 }
 
 /** Moves items earlier where they would run into an anchored item. */
-function clearAnchors(timedItems: TimedItem[], rules: DayRules): TimedItem[] {
+function resolveAnchorOverlaps(timedItems: TimedItem[], rules: DayRules): TimedItem[] {
   const result: TimedItem[] = [];
   for (const current of [...timedItems].reverse()) {
     const { item } = current;
@@ -139,7 +139,7 @@ function retimeItems(
   if (hasSameOrder(before.filter(isTimed), after.filter(isTimed))) return [];
   const rules = createDayRules(calendar, day, after);
   const positioned = assignPositions(listTimedItems(before), listTimedItems(after), rules);
-  return confineBetweenAnchors(clearAnchors(positioned, rules))
+  return confineBetweenAnchors(resolveAnchorOverlaps(positioned, rules))
     .filter(({ item, start }) => start !== getItemInterval(item)?.start)
     .map(({ item, start, end }) =>
       markTimeEdited(setTiming(calendar, { ...item, minutes: end - start }, day, start)),

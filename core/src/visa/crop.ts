@@ -6,13 +6,13 @@ export interface CropRect extends ImageSize {
   originY: number;
 }
 
-function clamp(value: number, min: number, max: number): number {
+function clampValue(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(max, value));
 }
 
 /** The largest centred crop. `aspectRatio` is reduced if it would make the crop too short. */
 export function createInitialCrop(image: ImageSize, aspectRatio: number): CropRect {
-  const height = clamp(image.width / aspectRatio, MIN_PHOTO_PIXELS, image.height);
+  const height = clampValue(image.width / aspectRatio, MIN_PHOTO_PIXELS, image.height);
   const width = Math.min(image.width, height * aspectRatio);
   return {
     originX: (image.width - width) / 2,
@@ -30,8 +30,8 @@ export function moveCrop(
 ): CropRect {
   return {
     ...crop,
-    originX: clamp(crop.originX + deltaX, 0, image.width - crop.width),
-    originY: clamp(crop.originY + deltaY, 0, image.height - crop.height),
+    originX: clampValue(crop.originX + deltaX, 0, image.width - crop.width),
+    originY: clampValue(crop.originY + deltaY, 0, image.height - crop.height),
   };
 }
 
@@ -39,7 +39,7 @@ export function moveCrop(
 export function zoomCrop(crop: CropRect, image: ImageSize, zoomFactor: number): CropRect {
   const minScale = MIN_PHOTO_PIXELS / crop.height;
   const maxScale = Math.min(image.width / crop.width, image.height / crop.height);
-  const scale = clamp(1 / zoomFactor, minScale, maxScale);
+  const scale = clampValue(1 / zoomFactor, minScale, maxScale);
   const resized = { ...crop, width: crop.width * scale, height: crop.height * scale };
   return moveCrop(
     resized,

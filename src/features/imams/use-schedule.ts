@@ -58,7 +58,7 @@ function useSchedule(mosque: Mosque | null, date: IsoDate): Live<ImamSchedule[]>
       ? { saveFor: 'device', snapshotName: `${SCHEDULES_COLLECTION}/${mosque}` }
       : {},
   );
-  // An old saved copy does not extend to `date`, and must not pass for an unannounced week.
+  // A snapshot that ends before `date` is treated as missing, not as an empty schedule.
   const isExpired =
     isSavedRange &&
     live.savedAt !== undefined &&

@@ -8,7 +8,7 @@ import {
 } from '../catalogue/travel';
 import { getDayTripItemIds } from '../visits/day-trips';
 
-/** With less spare time than this, nobody returns to the hotel between two stops. */
+/** Minimum gap between two stops for a return to the hotel. */
 const MIN_HOTEL_STOP_MINUTES = 10;
 
 export interface RoutedSlot extends Slot {

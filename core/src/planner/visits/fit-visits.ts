@@ -81,10 +81,10 @@ function fitTour(tour: Tour, day: OpenDay, party: Party): Placement | null {
   if (isDayTripCluster(cluster)) {
     const start = getDayTripStart(cluster, day);
     const placement = placeDayTrip(tour, cluster, day, start);
-    const hasRoom = placement.occupied.every(
+    const areIntervalsFree = placement.occupied.every(
       (interval) => containsInterval(day.window, interval) && isFree(interval, day.busy),
     );
-    return hasRoom && isTourPossible(tour, day, start, group) ? placement : null;
+    return areIntervalsFree && isTourPossible(tour, day, start, group) ? placement : null;
   }
 
   const start = findTourStart(tour, day, group);

@@ -112,15 +112,15 @@ export function OverviewPage({
   onOpenItem,
 }: OverviewPageProps): ReactNode {
   const { trip, view } = plan;
-  // The first screenful commits before the sections below it.
-  const isFirstFrameDrawn = useDeferredValue(true, false);
+  // The initial viewport commits before the sections below it.
+  const isInitialRenderCommitted = useDeferredValue(true, false);
   const hasEnded = progress.status.phase === 'after';
   return (
     <>
       <TripHero plan={plan} status={progress.status} />
       {view.unscheduled.length > 0 && <UnscheduledItems plan={plan} onOpenItem={onOpenItem} />}
       <KeyDays keyDays={view.keyDays} />
-      {isFirstFrameDrawn && (
+      {isInitialRenderCommitted && (
         <>
           {!hasEnded && <Checklist trip={trip} ServiceRows={ServiceRows} />}
           {!hasEnded && <TripNotices view={view} />}

@@ -9,7 +9,7 @@ import { useStrings } from '../strings';
 import { hasUnsentRecords, listRejectedIds } from '../sync/collection';
 import { retryRejectedWrites, useSyncAccess } from '../sync/trip-sync';
 
-/** Draws nothing unless the session has expired or the server rejected a record. */
+/** Renders nothing unless the session has expired or the server rejected a record. */
 export function SyncProblemBanner({ tripId }: { tripId: string }): ReactNode {
   const t = useStrings();
   const common = useCommon();

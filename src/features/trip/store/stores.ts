@@ -47,7 +47,7 @@ export function getChildStores(tripId: string): TripChildStores {
   return stores;
 }
 
-// A trip can be removed by this device or by a sync. Either way its local items go with it.
+// Removing a trip, locally or by sync, clears its `items` and `checklist` stores.
 tripStore.subscribe(({ records }, previous) => {
   const removedIds = Object.keys(previous.records).filter((tripId) => !records[tripId]);
   for (const tripId of removedIds) {
