@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { formatAyahMedallion, isSajdahAyah, SURAHS } from '@marhala/core/quran';
 import { listMissingGlyphs } from '../../test/support/arabic-font';
 import { fromRoot } from '../lib/paths';
+import { PART_START_SURAHS } from './quran';
 import { getAyahText } from './quran-source';
 
 /** SHA-256 of each edition's ayat, joined by newlines. */
@@ -17,8 +18,11 @@ const EXPECTED_HASHES = {
 const TANZIL_HASH = 'c787f3002b99299f4481a0874912fb5c2da9ed17fa763da23a1acbdee1660f58';
 
 function readBundledEdition(edition) {
-  const content = readFileSync(fromRoot('assets/content/quran', `${edition}.txt`), 'utf8');
-  return content.split('\n').map((line) => line.split('\t'));
+  return PART_START_SURAHS.flatMap((firstSurah) =>
+    readFileSync(fromRoot('assets/content/quran', `${edition}${firstSurah}.txt`), 'utf8').split(
+      '\n',
+    ),
+  ).map((line) => line.split('\t'));
 }
 
 const hashAyat = (ayahTexts) => createHash('sha256').update(ayahTexts.join('\n')).digest('hex');

@@ -2,6 +2,7 @@ export { formatAyahMedallion, formatReference } from './format';
 export { searchQuran, type SearchResult } from './search';
 export {
   AYAT_AL_KURSI,
+  BASMALAH,
   getJuzNumber,
   getJuzStart,
   getPageNumber,

@@ -18,7 +18,7 @@ export interface SearchResult {
 
 /** Other names in common use, by surah number. */
 const SURAH_ALIASES: Record<number, string[] | undefined> = {
-  3: ['Ali Imran', 'Al Imran'],
+  3: ['Al Imran'],
   9: ['At-Taubat', "Bara'ah"],
   17: ['Al-Israk', "Bani Isra'il"],
   18: ['Al-Kahfi'],

@@ -17,6 +17,7 @@ export interface Surah {
 }
 
 export const SURAHS: readonly Surah[] = metadata.SURAHS;
+export const BASMALAH: string = metadata.BASMALAH;
 export const JUZ_COUNT = metadata.JUZ_START_IDS.length;
 export const PAGE_COUNT = metadata.PAGE_START_IDS.length;
 export const AYAT_AL_KURSI: AyahReference = { surah: 2, ayah: 255 };

@@ -1,3 +1,3 @@
 export { QuranScreen } from './browse/quran-screen';
-export { loadAllEditions as preloadData } from './editions';
+export { loadAllText as preloadData } from './surah-text';
 export { ReaderScreen } from './reader/reader-screen';

@@ -9,11 +9,11 @@ import {
 import { memo, type ComponentType, type ReactNode } from 'react';
 import { useCommon } from '@/platform/i18n';
 import { ArabicText, IconButton, IconWell, Text, toast } from '@/ui';
-import { getAyahTexts, useEdition } from '../editions';
 import { formatCitation, useJuzAndPage, useSurahSummary } from '../labels';
 import { NumberStar } from '../number-star';
 import { setBookmarked, useTranslationChoice } from '../quran-store';
 import { useStrings } from '../strings';
+import { useSurahText } from '../surah-text';
 import { ReaderLink } from './reader-link';
 
 export interface Entry {
@@ -25,13 +25,16 @@ type RowProps = Pick<Entry, 'reference'>;
 
 /** Returns the ayah's translation, or its juz and page when no translation is shown. */
 function useAyahPreview(reference: AyahReference): string {
-  const { text } = useEdition(useTranslationChoice());
+  const { ayahTexts } = useSurahText(useTranslationChoice(), reference.surah);
   const juzAndPage = useJuzAndPage(reference);
-  return text ? getAyahTexts(text, reference.surah)[reference.ayah - 1]! : juzAndPage;
+  return ayahTexts?.[reference.ayah - 1] ?? juzAndPage;
 }
 
 function SurahRow({ reference }: RowProps): ReactNode {
   const surah = getSurah(reference.surah);
+  // Prefetches the text of the surahs in view, so that a tap opens one without a skeleton.
+  useSurahText('ar', surah.number);
+  useSurahText(useTranslationChoice(), surah.number);
   return (
     <ReaderLink
       reference={reference}

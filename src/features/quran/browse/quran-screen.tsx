@@ -3,9 +3,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useCommon } from '@/platform/i18n';
 import { Column, Screen, SearchField, Segments, space, StateView } from '@/ui';
-import { useEdition } from '../editions';
 import { openReader } from '../navigation';
-import { useQuranStore, useTranslationChoice } from '../quran-store';
+import { useQuranStore } from '../quran-store';
 import { useStrings } from '../strings';
 import { EntryRow, type Entry } from './entry-row';
 import { LastReadHero } from './last-read-hero';
@@ -25,13 +24,6 @@ const JUZ_ENTRIES = Array.from({ length: JUZ_COUNT }, (_, index): Entry => ({
 
 const getEntryKey = ({ kind, reference }: Entry): string => `${kind}/${formatReference(reference)}`;
 const renderEntry = ({ item }: { item: Entry }): ReactElement => <EntryRow {...item} />;
-
-/** Loads the reader's text while the user chooses a surah, so that it opens without a skeleton. */
-function TextPrefetch(): null {
-  useEdition('ar');
-  useEdition(useTranslationChoice());
-  return null;
-}
 
 export function QuranScreen(): ReactNode {
   const t = useStrings();
@@ -113,7 +105,6 @@ export function QuranScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
-      <TextPrefetch />
     </Screen>
   );
 }

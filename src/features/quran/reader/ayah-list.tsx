@@ -1,16 +1,15 @@
-import { hasBasmalahHeader, type Surah } from '@marhala/core/quran';
+import type { Surah } from '@marhala/core/quran';
 import { FlashList, type ListRenderItem, type ViewToken } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import type { ReadingSize } from '@/ui';
-import { getAyahTexts, type EditionText } from '../editions';
 import { AyahCard } from './ayah-card';
 import { SurahFooter } from './surah-footer';
 import { SurahHeader } from './surah-header';
 
 export interface AyahListProps {
   surah: Surah;
-  arabicText: EditionText;
-  translationText: EditionText | undefined;
+  arabicTexts: string[];
+  translations: string[] | undefined;
   readingSize: ReadingSize;
   /** Read on mount only. */
   initialAyah: number;
@@ -18,10 +17,10 @@ export interface AyahListProps {
 }
 
 /** `ayah` is the reading position while the item is the first one visible. */
-type ListItem =
-  | { type: 'header'; ayah: number; basmalah: string | undefined }
-  | { type: 'ayah'; ayah: number; arabic: string; translation: string | undefined }
-  | { type: 'footer'; ayah: number };
+interface ListItem {
+  type: 'header' | 'ayah' | 'footer';
+  ayah: number;
+}
 
 // An ayah stops being the reading position when only its last lines remain on screen.
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 12, minimumViewTime: 100 };
@@ -30,57 +29,44 @@ const getItemType = ({ type }: ListItem): string => type;
 const getItemKey = ({ type, ayah }: ListItem): string => `${type}/${ayah}`;
 
 /** The header is item 0, so an ayah's index equals its number. */
-function createListItems(
-  surah: Surah,
-  arabicText: EditionText,
-  translationText: EditionText | undefined,
-): ListItem[] {
-  const [basmalah] = hasBasmalahHeader(surah.number) ? getAyahTexts(arabicText, 1) : [];
-  const translations = translationText && getAyahTexts(translationText, surah.number);
+function createListItems(ayahCount: number): ListItem[] {
   return [
-    { type: 'header', ayah: 1, basmalah },
-    ...getAyahTexts(arabicText, surah.number).map((arabic, index): ListItem => ({
+    { type: 'header', ayah: 1 },
+    ...Array.from({ length: ayahCount }, (_, index): ListItem => ({
       type: 'ayah',
       ayah: index + 1,
-      arabic,
-      translation: translations?.[index],
     })),
-    { type: 'footer', ayah: surah.ayahCount },
+    { type: 'footer', ayah: ayahCount },
   ];
 }
 
 export function AyahList({
   surah,
-  arabicText,
-  translationText,
+  arabicTexts,
+  translations,
   readingSize,
   initialAyah,
   onVisibleAyahChange,
 }: AyahListProps): ReactNode {
   // The first ayah opens with the surah's header above it.
   const [initialScrollIndex] = useState(initialAyah > 1 ? initialAyah : undefined);
-  const items = useMemo(
-    () => createListItems(surah, arabicText, translationText),
-    [surah, arabicText, translationText],
-  );
+  const items = useMemo(() => createListItems(surah.ayahCount), [surah]);
 
   const renderItem = useCallback<ListRenderItem<ListItem>>(
     ({ item }) => {
-      if (item.type === 'header') {
-        return <SurahHeader surah={surah} basmalah={item.basmalah} readingSize={readingSize} />;
-      }
+      if (item.type === 'header') return <SurahHeader surah={surah} readingSize={readingSize} />;
       if (item.type === 'footer') return <SurahFooter surah={surah} />;
       return (
         <AyahCard
           surah={surah.number}
           ayah={item.ayah}
-          arabic={item.arabic}
-          translation={item.translation}
+          arabic={arabicTexts[item.ayah - 1]!}
+          translation={translations?.[item.ayah - 1]}
           readingSize={readingSize}
         />
       );
     },
-    [surah, readingSize],
+    [surah, arabicTexts, translations, readingSize],
   );
 
   const reportVisibleAyah = useCallback(

@@ -3,9 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePreferences } from '@/features/preferences';
 import { useCommon } from '@/platform/i18n';
 import { Skeleton, space, StateView, useArabicFont } from '@/ui';
-import { useEdition } from '../editions';
 import { useTranslationChoice } from '../quran-store';
 import { useStrings } from '../strings';
+import { useSurahText } from '../surah-text';
 import { AyahList, type AyahListProps } from './ayah-list';
 
 type SurahContentProps = Pick<AyahListProps, 'surah' | 'initialAyah' | 'onVisibleAyahChange'>;
@@ -17,8 +17,8 @@ export function SurahContent(props: SurahContentProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const readingSize = usePreferences((state) => state.readingSize);
   const translationChoice = useTranslationChoice();
-  const arabic = useEdition('ar');
-  const translation = useEdition(translationChoice);
+  const arabic = useSurahText('ar', props.surah.number);
+  const translation = useSurahText(translationChoice, props.surah.number);
   const isFontLoaded = useArabicFont();
 
   if (arabic.hasError || translation.hasError) {
@@ -39,8 +39,8 @@ export function SurahContent(props: SurahContentProps): ReactNode {
     );
   }
 
-  const isTranslationPending = translationChoice !== 'none' && !translation.text;
-  if (!arabic.text || isTranslationPending || !isFontLoaded) {
+  const isTranslationPending = translationChoice !== 'none' && !translation.ayahTexts;
+  if (!arabic.ayahTexts || isTranslationPending || !isFontLoaded) {
     return (
       <View style={styles.placeholder}>
         <Skeleton rows={3} height={180} />
@@ -52,8 +52,8 @@ export function SurahContent(props: SurahContentProps): ReactNode {
     <AyahList
       // Each of these changes every row's height, so the list remounts at the current ayah.
       key={[readingSize, translationChoice, width, fontScale].join('/')}
-      arabicText={arabic.text}
-      translationText={translation.text}
+      arabicTexts={arabic.ayahTexts}
+      translations={translation.ayahTexts}
       readingSize={readingSize}
       {...props}
     />

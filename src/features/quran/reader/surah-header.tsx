@@ -1,4 +1,4 @@
-import type { Surah } from '@marhala/core/quran';
+import { BASMALAH, hasBasmalahHeader, type Surah } from '@marhala/core/quran';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ArabicText, Hero, makeStyles, Row, space, Text, type ReadingSize } from '@/ui';
@@ -6,11 +6,10 @@ import { useSurahSummary } from '../labels';
 
 interface SurahHeaderProps {
   surah: Surah;
-  basmalah: string | undefined;
   readingSize: ReadingSize;
 }
 
-export function SurahHeader({ surah, basmalah, readingSize }: SurahHeaderProps): ReactNode {
+export function SurahHeader({ surah, readingSize }: SurahHeaderProps): ReactNode {
   const styles = useStyles();
   const summary = useSurahSummary(surah);
   return (
@@ -22,13 +21,13 @@ export function SurahHeader({ surah, basmalah, readingSize }: SurahHeaderProps):
           </Text>
           <ArabicText color="heroGold">{surah.arabicName}</ArabicText>
         </Row>
-        {basmalah ? (
+        {hasBasmalahHeader(surah.number) && (
           <View style={styles.basmalah}>
             <ArabicText testID="basmalah" size={readingSize} color="onHero" center>
-              {basmalah}
+              {BASMALAH}
             </ArabicText>
           </View>
-        ) : null}
+        )}
       </Hero>
     </View>
   );
