@@ -1,19 +1,19 @@
 import './plural-rules';
 import { LANGUAGES, type Language } from '@marhala/core/account';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
+import { getDeviceLanguageCodes } from './device-languages';
 
-function phoneLanguage(): Language {
+function getDeviceLanguage(): Language {
   // Older Android versions still call Indonesian "in".
-  const codes = getLocales().map(({ languageCode }) =>
+  const codes = getDeviceLanguageCodes().map((languageCode) =>
     languageCode === 'in' ? 'id' : languageCode,
   );
   return codes.find((code): code is Language => LANGUAGES.includes(code as Language)) ?? 'en';
 }
 
 export const i18n = createInstance({
-  lng: phoneLanguage(),
+  lng: getDeviceLanguage(),
   fallbackLng: 'en',
   resources: {},
   initAsync: false,
@@ -25,7 +25,7 @@ export const i18n = createInstance({
 void i18n.init();
 
 export function setLanguage(choice: Language | 'system'): void {
-  const language = choice === 'system' ? phoneLanguage() : choice;
+  const language = choice === 'system' ? getDeviceLanguage() : choice;
   if (language !== i18n.language) void i18n.changeLanguage(language);
 }
 
