@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
-import { size, starPath, Text, useTheme } from '@/ui';
+import { starPath, Text, useTheme } from '@/ui';
 
-const STAR_SIZE = size.touch;
+const STAR_SIZE = 48;
 const STAR_PATH = starPath(STAR_SIZE / 2, STAR_SIZE / 2, STAR_SIZE / 2 - 1);
 
 export function NumberStar({ value }: { value: number }): ReactNode {
@@ -13,7 +13,7 @@ export function NumberStar({ value }: { value: number }): ReactNode {
       <Svg aria-hidden width={STAR_SIZE} height={STAR_SIZE}>
         <Path d={STAR_PATH} fill={tint.accent} stroke={color.accent} strokeOpacity={0.35} />
       </Svg>
-      <Text variant="badge" color="accent" maxFontSizeMultiplier={1.3} style={styles.value}>
+      <Text variant="label" color="accent" maxFontSizeMultiplier={1.1} style={styles.value}>
         {value}
       </Text>
     </View>

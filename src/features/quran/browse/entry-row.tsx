@@ -8,7 +8,8 @@ import {
 } from '@marhala/core/quran';
 import { memo, type ComponentType, type ReactNode } from 'react';
 import { useCommon } from '@/platform/i18n';
-import { ArabicText, IconButton, IconWell, Text, toast } from '@/ui';
+import { IconButton, IconWell, Text, toast } from '@/ui';
+import { ArabicName } from '../arabic-name';
 import { formatCitation, useJuzAndPage, useSurahSummary } from '../labels';
 import { NumberStar } from '../number-star';
 import { setBookmarked, useTranslationChoice } from '../quran-store';
@@ -41,11 +42,7 @@ function SurahRow({ reference }: RowProps): ReactNode {
       leading={<NumberStar value={surah.number} />}
       title={surah.name}
       detail={useSurahSummary(surah)}
-      trailing={
-        <ArabicText aria-hidden size="small" color="accent">
-          {surah.arabicName}
-        </ArabicText>
-      }
+      trailing={<ArabicName surah={surah} size="small" color="accent" />}
     />
   );
 }

@@ -22,6 +22,10 @@ interface ListItem {
   ayah: number;
 }
 
+// Above 0: FlashList leaves a gap after `initialScrollIndex` until it measures the preceding row.
+const INITIAL_DRAW_DISTANCE = 20;
+const DRAW_DISTANCE = 500;
+
 // An ayah stops being the reading position when only its last lines remain on screen.
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 12, minimumViewTime: 100 };
 
@@ -50,6 +54,8 @@ export function AyahList({
 }: AyahListProps): ReactNode {
   // The first ayah opens with the surah's header above it.
   const [initialScrollIndex] = useState(initialAyah > 1 ? initialAyah : undefined);
+  // Off-screen rows are rendered only after the first screenful has been drawn.
+  const [drawDistance, setDrawDistance] = useState(INITIAL_DRAW_DISTANCE);
   const items = useMemo(() => createListItems(surah.ayahCount), [surah]);
 
   const renderItem = useCallback<ListRenderItem<ListItem>>(
@@ -84,6 +90,8 @@ export function AyahList({
       getItemType={getItemType}
       keyExtractor={getItemKey}
       initialScrollIndex={initialScrollIndex}
+      drawDistance={drawDistance}
+      onLoad={() => setDrawDistance(DRAW_DISTANCE)}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={reportVisibleAyah}
     />

@@ -2,6 +2,7 @@ import { BASMALAH, hasBasmalahHeader, type Surah } from '@marhala/core/quran';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ArabicText, Hero, makeStyles, Row, space, Text, type ReadingSize } from '@/ui';
+import { ArabicName } from '../arabic-name';
 import { useSurahSummary } from '../labels';
 
 interface SurahHeaderProps {
@@ -19,7 +20,7 @@ export function SurahHeader({ surah, readingSize }: SurahHeaderProps): ReactNode
           <Text variant="label" color="onHeroSoft" grow>
             {summary}
           </Text>
-          <ArabicText color="heroGold">{surah.arabicName}</ArabicText>
+          <ArabicName surah={surah} size="medium" color="heroGold" />
         </Row>
         {hasBasmalahHeader(surah.number) && (
           <View style={styles.basmalah}>
@@ -36,5 +37,5 @@ export function SurahHeader({ surah, readingSize }: SurahHeaderProps): ReactNode
 const useStyles = makeStyles(({ color }) => ({
   container: { paddingHorizontal: space.md, paddingTop: space.sm },
   hero: { gap: 0, paddingVertical: space.sm },
-  basmalah: { paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: color.heroGlass },
+  basmalah: { paddingBottom: space.md, borderTopWidth: 1, borderTopColor: color.heroGlass },
 }));
