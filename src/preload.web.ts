@@ -23,13 +23,20 @@ const LOADERS: (() => Promise<object | void>)[] = [
   () => import('@/features/visa/screens'),
 ];
 
-const idle = (): Promise<unknown> => new Promise((resolve) => setTimeout(resolve, 30));
+// On a slow device, a screen opened from a link may still be loading its own code and text.
+const START_DELAY_MS = 500;
+const STEP_DELAY_MS = 30;
+
+function waitForTimeout(delayMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, delayMs));
+}
 
 async function loadAll(): Promise<void> {
+  await waitForTimeout(START_DELAY_MS);
   for (const load of LOADERS) {
     const screens = (await load()) as { preloadData?(): Promise<unknown> } | undefined;
     await screens?.preloadData?.();
-    await idle();
+    await waitForTimeout(STEP_DELAY_MS);
   }
   document.documentElement.dataset.readyOffline = 'true';
 }
