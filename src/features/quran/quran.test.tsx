@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Share } from 'react-native';
+import { usePreferences } from '@/features/preferences';
 import { clearDevice } from '@/platform/storage';
+import { readTextAsset } from '@/platform/text-asset';
 import { getAyahText } from '../../../scripts/content/quran-source';
 import { openApp } from '../../../test/support/phone';
 import { useQuranStore } from './quran-store';
@@ -43,4 +45,18 @@ test('sharing an ayah sends its Arabic, translation and source to the share shee
       'Al-Ikhlas 112:1 (Saheeh International)',
     ].join('\n\n'),
   });
+});
+
+test("a change of the app's language keeps the position", async () => {
+  await openApp('/quran/2?ayah=255');
+  await screen.findByText('2:255');
+  act(() => usePreferences.setState({ language: 'id' }));
+  expect(await screen.findByText(getAyahText('id', 2, 255))).toBeOnTheScreen();
+});
+
+test('text that failed to load can be retried', async () => {
+  readTextAsset.mockRejectedValueOnce(new Error('Read failed'));
+  const user = await openApp('/quran/36');
+  await user.press(await screen.findByRole('button', { name: 'Retry' }));
+  expect(await screen.findByText(getAyahText('en', 36, 2))).toBeOnTheScreen();
 });
