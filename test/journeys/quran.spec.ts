@@ -56,6 +56,20 @@ for (const [surah, ayah] of [
   });
 }
 
+for (const [surah, ayah] of [
+  [14, 13],
+  [29, 21],
+  [32, 21],
+]) {
+  test(`opening ${surah}:${ayah} leaves no gap before the next ayah`, async ({ page }) => {
+    await page.goto(`/quran/${surah}?ayah=${ayah}`);
+    await expectAyahAtTop(page, `${surah}:${ayah}`);
+    const ayahBox = await getAyah(page, `${surah}:${ayah}`).boundingBox();
+    const nextAyahBox = await getAyah(page, `${surah}:${ayah + 1}`).boundingBox();
+    expect(Math.abs(nextAyahBox.y - ayahBox.y - ayahBox.height)).toBeLessThan(2);
+  });
+}
+
 test.describe('after opening 2:255 and scrolling to 2:270', () => {
   test.beforeEach(async ({ page }) => {
     await page.goto('/quran/2?ayah=255');

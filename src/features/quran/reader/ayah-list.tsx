@@ -22,14 +22,11 @@ interface ListItem {
   ayah: number;
 }
 
-// Above 0: FlashList leaves a gap after `initialScrollIndex` until it measures the preceding row.
-const INITIAL_DRAW_DISTANCE = 20;
 const DRAW_DISTANCE = 500;
 
 // An ayah stops being the reading position when only its last lines remain on screen.
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 12, minimumViewTime: 100 };
 
-const getItemType = ({ type }: ListItem): string => type;
 const getItemKey = ({ type, ayah }: ListItem): string => `${type}/${ayah}`;
 
 /** The header is item 0, so an ayah's index equals its number. */
@@ -55,8 +52,14 @@ export function AyahList({
   // The first ayah opens with the surah's header above it.
   const [initialScrollIndex] = useState(initialAyah > 1 ? initialAyah : undefined);
   // Off-screen rows are rendered only after the first screenful has been drawn.
-  const [drawDistance, setDrawDistance] = useState(INITIAL_DRAW_DISTANCE);
+  const [drawDistance, setDrawDistance] = useState(0);
   const items = useMemo(() => createListItems(surah.ayahCount), [surah]);
+
+  // FlashList estimates unmeasured rows from the average height of their type. If that estimate
+  // changes for the rows before `initialScrollIndex` during the first layout, version 2.0.2 leaves
+  // a gap or an overlap after it. A type of their own keeps their estimate constant until then.
+  const getItemType = ({ type }: ListItem, index: number): string =>
+    index < (initialScrollIndex ?? 0) ? `preceding-${type}` : type;
 
   const renderItem = useCallback<ListRenderItem<ListItem>>(
     ({ item }) => {
