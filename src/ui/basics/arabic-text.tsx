@@ -12,8 +12,8 @@ interface ArabicTextProps extends Omit<TextProps, 'variant'> {
   children: string;
 }
 
-// A pause mark follows a space, and would otherwise wrap onto a line by itself.
-const SPACE_BEFORE_PAUSE_MARK = / (?=[\u06D6-\u06DC])/g;
+// A pause or sajdah mark follows a space, and would otherwise wrap onto a line by itself.
+const SPACE_BEFORE_PAUSE_MARK = / (?=[\u06D6-\u06DC\u06E9])/g;
 
 export function ArabicText({
   size = 'medium',
