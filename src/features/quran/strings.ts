@@ -15,7 +15,7 @@ export const [useStrings] = defineStrings('quran', {
     juz: 'Juz {{number}}',
     page: 'Page {{number}}',
     juzAndPage: 'Juz {{juz}} · Page {{page}}',
-    ayahCount: '{{total}} ayat',
+    ayahCount: '{{total}}\u00A0ayat',
     ayahOfTotal: 'Ayah {{ayah}} of {{total}}',
     sajdah: 'Sajdah',
     bookmark: {
@@ -65,8 +65,8 @@ export const [useStrings] = defineStrings('quran', {
     juz: 'Juzuk {{number}}',
     page: 'Halaman {{number}}',
     juzAndPage: 'Juzuk {{juz}} · Hlm. {{page}}',
-    ayahCount: '{{total}} ayat',
-    ayahOfTotal: 'Ayat {{ayah}} daripada {{total}}',
+    ayahCount: '{{total}}\u00A0ayat',
+    ayahOfTotal: 'Ayat {{ayah}} dari {{total}}',
     sajdah: 'Sajdah',
     bookmark: {
       add: 'Tandakan {{reference}}',
@@ -115,7 +115,7 @@ export const [useStrings] = defineStrings('quran', {
     juz: 'Juz {{number}}',
     page: 'Halaman {{number}}',
     juzAndPage: 'Juz {{juz}} · Hlm. {{page}}',
-    ayahCount: '{{total}} ayat',
+    ayahCount: '{{total}}\u00A0ayat',
     ayahOfTotal: 'Ayat {{ayah}} dari {{total}}',
     sajdah: 'Sajdah',
     bookmark: {

@@ -1,5 +1,6 @@
 import { formatReference, getSurah } from '@marhala/core/quran';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Column, Hero, Icon, Ring, Row, Text } from '@/ui';
 import { useSurahSummary } from '../labels';
 import { openReader } from '../navigation';
@@ -7,9 +8,12 @@ import { useQuranStore } from '../quran-store';
 import { useStrings } from '../strings';
 
 const RING_SIZE = 88;
+/** In a narrower window, most surah names would wrap at the headline size. */
+const MIN_HEADLINE_WIDTH = 360;
 
 export function LastReadHero(): ReactNode {
   const t = useStrings();
+  const { width } = useWindowDimensions();
   const lastRead = useQuranStore((state) => state.lastRead);
   const reference = lastRead ?? { surah: 1, ayah: 1 };
   const surah = getSurah(reference.surah);
@@ -21,7 +25,7 @@ export function LastReadHero(): ReactNode {
           <Text variant="eyebrow" color="heroGold">
             {t(lastRead ? 'continueReading' : 'startReading')}
           </Text>
-          <Text variant="headline" color="onHero">
+          <Text variant={width < MIN_HEADLINE_WIDTH ? 'title' : 'headline'} color="onHero">
             {surah.name}
           </Text>
           <Text variant="detail" color="onHeroSoft">

@@ -51,8 +51,9 @@ export function AyahList({
 }: AyahListProps): ReactNode {
   // The first ayah opens with the surah's header above it.
   const [initialScrollIndex] = useState(initialAyah > 1 ? initialAyah : undefined);
-  // Off-screen rows are rendered only after the first screenful has been drawn.
-  const [drawDistance, setDrawDistance] = useState(0);
+  // Off-screen rows wait for the first frame, unless there are rows above it: FlashList keeps
+  // `initialScrollIndex` in place only while it measures those as part of its initial scroll.
+  const [drawDistance, setDrawDistance] = useState(initialScrollIndex ? DRAW_DISTANCE : 0);
   const items = useMemo(() => createListItems(surah.ayahCount), [surah]);
 
   // FlashList estimates unmeasured rows from the average height of their type. If that estimate
