@@ -11,7 +11,6 @@ import { prepareFunctionsBundle } from '../../scripts/lib/functions-bundle';
 import { fromRoot } from '../../scripts/lib/paths';
 import { LOOPBACK, PROJECT_ID, type Ports } from '../addresses';
 import { pointAdminAt } from './admin-environment';
-import { assembleRules } from './assemble-rules';
 import { checkJava, checkPortsFree } from './preflight';
 
 interface EmulatorOptions {
@@ -65,7 +64,6 @@ export async function startEmulators({
 }: EmulatorOptions): Promise<() => Promise<void>> {
   checkJava();
   await checkPortsFree(host, Object.values(ports));
-  assembleRules();
 
   const functionsFolder = `build/dev-functions-${ports.app}`;
   const bundler = await context(

@@ -1,3 +1,0 @@
-match /payments/{paymentId} {
-  allow read: if isOwnerOrStaff();
-}

@@ -1,3 +1,0 @@
-match /imamSchedules/{scheduleId} {
-  allow read: if true;
-}

@@ -1,7 +1,0 @@
-match /insurancePlans/{planCode} {
-  allow read: if true;
-}
-
-match /insurancePolicies/{policyId} {
-  allow read: if isOwnerOrStaff();
-}

@@ -1,3 +1,0 @@
-match /auditLog/{entryId} {
-  allow read: if isStaff();
-}

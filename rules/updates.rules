@@ -1,3 +1,0 @@
-match /haramainUpdates/{updateId} {
-  allow read: if true;
-}
