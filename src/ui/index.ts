@@ -45,14 +45,7 @@ export { GroupedList, ListRow, SwitchRow } from './surfaces/grouped-list';
 export { GradientPanel, Hero } from './surfaces/hero';
 export { Section } from './surfaces/section';
 export { Tile, TileGrid } from './surfaces/tile';
-export {
-  art,
-  darkPalette,
-  lightPalette,
-  type Color,
-  type GradientName,
-  type Tone,
-} from './theme/palettes';
+export { art, lightPalette, type Color, type GradientName, type Tone } from './theme/palettes';
 export { makeStyles, useTheme } from './theme/theme';
 export { ThemeProvider, type ThemeChoice } from './theme/theme-provider';
 export {

@@ -6,7 +6,7 @@ import { SAMPLE_PILGRIM_PHONE, seedGuide } from '../../dev/seed/guides';
 import { readDocument } from './giving';
 import { payOrder } from './payments';
 
-export const DAILY_RATE_CENTS = 30_000;
+const DAILY_RATE_CENTS = 30_000;
 
 /** The Saudi date `dayOffset` days from today. */
 export const getDate = (dayOffset) => addDays(getSaudiDate(Date.now()), dayOffset);

@@ -12,7 +12,7 @@ export const MEDIUM_WIDGET_WIDTH_DP = 340;
 /** What iOS keeps in the app group, by widget name: `{ layout, entries }`. */
 export const iosWidgets = new Map();
 /** The tree that Android last drew, by widget name. */
-export const androidWidgets = new Map();
+const androidWidgets = new Map();
 
 export const mockNativeModules = {
   WidgetAlarm: { scheduleUpdate: jest.fn() },

@@ -18,7 +18,7 @@ export interface PrayerAlert extends PrayerEvent {
 export const LEAD_MINUTE_OPTIONS = [0, 5, 10, 15, 30, 60];
 
 /** iOS keeps 64 pending notifications per app. The remainder is left for other uses. */
-export const MAX_ALERT_COUNT = 60;
+const MAX_ALERT_COUNT = 60;
 
 /** Plans the next `MAX_ALERT_COUNT` alerts in chronological order. All of them fire after `now`. */
 export function planPrayerAlerts(

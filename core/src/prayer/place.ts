@@ -1,3 +1,5 @@
+import { toRadians } from '../angles';
+
 import { SAUDI_ZONE } from '../time';
 
 export interface Coordinates {
@@ -41,10 +43,6 @@ export type HolyCity = keyof typeof HOLY_CITIES;
 const EARTH_RADIUS_KM = 6371.0088;
 /** Includes Mina, Arafat and Madinah's airport. */
 const HOLY_CITY_RADIUS_KM = 22;
-
-function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
-}
 
 /** Great-circle distance, by the haversine formula. */
 export function getDistanceKm(from: Coordinates, to: Coordinates): number {

@@ -1,5 +1,5 @@
 import type { Coordinates } from '../prayer/place';
-import { normalizeDegrees, toDegrees, toRadians } from './angles';
+import { normalizeDegrees, toDegrees, toRadians } from '../angles';
 
 export const KAABA_COORDINATES = { latitude: 21.4225, longitude: 39.8262 };
 

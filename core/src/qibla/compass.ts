@@ -1,4 +1,4 @@
-import { getShortestRotation, normalizeDegrees, toDegrees } from './angles';
+import { getShortestRotation, normalizeDegrees, toDegrees } from '../angles';
 
 /** Device axes: x to the right edge, y to the top edge, z out of the screen. */
 export interface Vector {

@@ -1,4 +1,4 @@
-export { getShortestRotation, normalizeDegrees } from './angles';
+export { getShortestRotation, normalizeDegrees } from '../angles';
 export { qiblaBearing } from './bearing';
 export { getMagneticHeading, getTurn, isFieldDistorted, type Turn, type Vector } from './compass';
 export {

@@ -10,7 +10,6 @@ export {
   hasBasmalahHeader,
   isJuzStart,
   isSajdahAyah,
-  isValidReference,
   JUZ_COUNT,
   parseReference,
   SURAHS,

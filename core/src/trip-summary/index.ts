@@ -1,6 +1,5 @@
 // Home imports this module at start-up. It imports single files of ../trip, because that
 // module's index also loads zod and the Hijri calendar.
 export { countDays, getDayDate } from '../trip/days';
-export { getDayItems } from '../trip/items';
 export * from './progress';
 export { getItemTitle, getPlaceName } from './titles';

@@ -5,7 +5,7 @@ import { useNow } from '@/platform/visibility';
 import { useSelection } from './selection';
 import { tripStore, type SavedTrip } from './stores';
 
-export function useSaudiDate(): IsoDate {
+function useSaudiDate(): IsoDate {
   return dateIn(useNow(HOUR_MS), SAUDI_ZONE);
 }
 
