@@ -59,6 +59,8 @@ export async function openDay(page, day) {
     await getDayTab(page, nearestDay).click({ timeout: 3_000 });
     await expect(getDayTab(page, day)).toHaveAttribute('aria-selected', 'true', { timeout: 500 });
   }).toPass({ intervals: [100], timeout: 60_000 });
+  // This button is drawn with the last of the timeline.
+  await getButton(page, /^(Add|Tambah)$/).waitFor();
 }
 
 /** Picks dates in the open calendar, which renders later months as it is scrolled. */
@@ -69,12 +71,16 @@ export async function pickDates(page, ...dates) {
   for (const date of dates) {
     const [year, month, day] = date.split('-').map(Number);
     const dayButton = page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`);
-    while ((await dayButton.count()) === 0) {
-      await page
-        .getByTestId(/^react-native-paper-dates-day-/)
-        .last()
-        .scrollIntoViewIfNeeded();
-    }
+    await expect(async () => {
+      const isRendered = (await dayButton.count()) > 0;
+      const lastButton = page.getByTestId(/^react-native-paper-dates-day-/).last();
+      await (isRendered ? dayButton : lastButton).scrollIntoViewIfNeeded();
+      // A scroll makes the calendar reuse its elements for other months on a later frame.
+      await page.evaluate(
+        () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
+      );
+      await expect(dayButton).toBeInViewport({ ratio: 0.9, timeout: 500 });
+    }).toPass({ intervals: [100], timeout: 30_000 });
     await dayButton.click();
   }
   await doneButton.click();

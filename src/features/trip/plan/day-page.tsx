@@ -2,7 +2,7 @@ import type { DayView } from '@marhala/core/planner';
 import { listPostponeDays, postponeUmrah, setItemDone } from '@marhala/core/trip-edits';
 import { getNoticeText } from '@marhala/core/trip-text';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLanguage } from '@/platform/i18n';
 import { Banner, Button, Column, Row, Text } from '@/ui';
@@ -14,6 +14,9 @@ import { DayHero } from './day-hero';
 import { ItemRow } from './item-row';
 import { PrayerRow, TravelRow } from './timeline-rows';
 import type { Progress } from './use-progress';
+
+/** Enough timeline entries to fill a phone's screen under the hero. */
+const FIRST_FRAME_ENTRY_COUNT = 5;
 
 interface DayPageProps {
   plan: Plan;
@@ -50,12 +53,18 @@ function DayNotices({ plan, dayView }: Pick<DayPageProps, 'plan' | 'dayView'>): 
   );
 }
 
-function Timeline({ plan, dayView, progress, onOpenItem }: DayPageProps): ReactNode {
+function Timeline({
+  plan,
+  dayView,
+  progress,
+  onOpenItem,
+  entryLimit,
+}: DayPageProps & { entryLimit?: number }): ReactNode {
   const { trip, items } = plan;
   const { status, currentOccurrence } = progress;
   return (
     <View role="list">
-      {dayView.entries.map((entry, index) => {
+      {dayView.entries.slice(0, entryLimit).map((entry, index) => {
         const position = { isFirst: index === 0, isLast: index === dayView.entries.length - 1 };
         if (entry.type === 'prayer')
           return (
@@ -85,18 +94,11 @@ function Timeline({ plan, dayView, progress, onOpenItem }: DayPageProps): ReactN
   );
 }
 
-export function DayPage(props: DayPageProps): ReactNode {
+function DayActions({ plan, dayView }: Pick<DayPageProps, 'plan' | 'dayView'>): ReactNode {
   const t = useStrings();
   const [isAdding, setAdding] = useState(false);
-  const { plan, dayView, progress } = props;
   return (
     <>
-      <DayHero
-        dayView={dayView}
-        currentTime={dayView.day === progress.today ? progress.currentTime : undefined}
-      />
-      {dayView.notices.length > 0 && <DayNotices plan={plan} dayView={dayView} />}
-      <Timeline {...props} />
       <Row wrap>
         <Button
           grow
@@ -119,6 +121,23 @@ export function DayPage(props: DayPageProps): ReactNode {
         {t('day.timesNote')}
       </Text>
       {isAdding && <AddSheet plan={plan} day={dayView.day} onClose={() => setAdding(false)} />}
+    </>
+  );
+}
+
+export function DayPage(props: DayPageProps): ReactNode {
+  const { plan, dayView, progress } = props;
+  // After a change of day, the first screenful commits before the rest.
+  const isFirstFrame = useDeferredValue<number | null>(dayView.day, null) !== dayView.day;
+  return (
+    <>
+      <DayHero
+        dayView={dayView}
+        currentTime={dayView.day === progress.today ? progress.currentTime : undefined}
+      />
+      {dayView.notices.length > 0 && <DayNotices plan={plan} dayView={dayView} />}
+      <Timeline {...props} entryLimit={isFirstFrame ? FIRST_FRAME_ENTRY_COUNT : undefined} />
+      {!isFirstFrame && <DayActions plan={plan} dayView={dayView} />}
     </>
   );
 }
