@@ -7,7 +7,7 @@ import { OrderCard } from '@/features/checkout';
 import { TripRequired, useCurrentTrip } from '@/features/trip';
 import { useFormat, useLanguage } from '@/platform/i18n';
 import { useNow } from '@/platform/visibility';
-import { Badge, Button, GroupedList, EmblemHero, ListRow, Row, Screen, Section, Text } from '@/ui';
+import { Badge, Button, GroupedList, EmblemHero, ListRow, Row, Screen, Section } from '@/ui';
 import { describePolicy } from './activity';
 import { useOwnPolicies } from './queries';
 import { useStrings } from './strings';

@@ -12,7 +12,7 @@ import { OrderCard } from '@/features/checkout';
 import { TripRequired, useCurrentTrip } from '@/features/trip';
 import { useFormat, useLanguage } from '@/platform/i18n';
 import { useNow } from '@/platform/visibility';
-import { Badge, Banner, GroupedList, EmblemHero, ListRow, Row, Screen, Section, Text } from '@/ui';
+import { Badge, Banner, GroupedList, EmblemHero, ListRow, Row, Screen, Section } from '@/ui';
 import { describeVisa } from './activity';
 import { useOwnApplications, useVisaFee } from './queries';
 import { useStrings } from './strings';
