@@ -17,13 +17,20 @@ export const verifyNotice: PaymentGateway['verifyNotice'] = async (rawBody, head
   return JSON.parse(rawBody.toString()) as PaymentNotice;
 };
 
-/** Resolves once the webhook has settled `notice`. */
-export async function postSignedNotice(webhookUrl: string, notice: PaymentNotice): Promise<void> {
+/** Resolves once the webhook has settled `notice`. Redelivers after a 5xx, as a real gateway does. */
+export async function postSignedNotice(
+  webhookUrl: string,
+  notice: PaymentNotice,
+  remainingRetries = 2,
+): Promise<void> {
   const body = JSON.stringify(notice);
   const response = await fetch(webhookUrl, {
     method: 'POST',
     headers: { 'content-type': 'application/json', [SIGNATURE_HEADER]: signBody(body) },
     body,
   });
+  if (response.status >= 500 && remainingRetries > 0) {
+    return postSignedNotice(webhookUrl, notice, remainingRetries - 1);
+  }
   if (!response.ok) throw new Error(`paymentWebhook responded with status ${response.status}.`);
 }
