@@ -1,6 +1,10 @@
-import { lazyScreen } from '@/ui';
+import { lazyScreen, loadArabicFont } from '@/ui';
 
 export default lazyScreen(
-  () => import('@/features/quran/screens'),
+  () => {
+    // Loads in parallel with the screen's code. `useArabicFont` handles a failure.
+    void Promise.allSettled([loadArabicFont()]);
+    return import('@/features/quran/screens');
+  },
   (screens) => screens.ReaderScreen,
 );

@@ -2,6 +2,7 @@ import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePreferences } from '@/features/preferences';
+import { LanguageProvider } from '@/platform/i18n';
 import { watchNetwork } from '@/platform/network';
 import { loadDeviceState } from '@/platform/storage';
 import { LayerHost, makeStyles, size, ThemeProvider, useTextFonts } from '@/ui';
@@ -52,7 +53,7 @@ export function RootLayout(props: RootLayoutProps): ReactNode {
   useEffect(() => watchNetwork(), []);
   return (
     <ThemeProvider choice={theme}>
-      {fontsReady && stateReady && <AppColumn {...props} />}
+      <LanguageProvider>{fontsReady && stateReady && <AppColumn {...props} />}</LanguageProvider>
     </ThemeProvider>
   );
 }

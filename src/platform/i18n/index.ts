@@ -1,4 +1,4 @@
 export { commonIn, useCommon } from './common';
 export { defineStrings, type Translate, type Translation } from './define-strings';
 export { formatIn, useFormat, type Format } from './format';
-export { currentLanguage, setLanguage, useLanguage } from './language';
+export { currentLanguage, LanguageProvider, setLanguage, useLanguage } from './language';

@@ -5,10 +5,15 @@ import { useVisible } from '@/platform/visibility';
 import { makeStyles } from '../theme/theme';
 import { radius, space, entrance } from '../theme/tokens';
 
-/** Rows that pulse while their content loads. */
-export function Skeleton({ rows = 3, height = 76 }: { rows?: number; height?: number }): ReactNode {
+const APPEARANCE_DELAY_MS = 250;
+
+interface SkeletonProps {
+  rows?: number;
+  height?: number;
+}
+
+function PulsingRows({ rows, height }: Required<SkeletonProps>): ReactNode {
   const styles = useStyles();
-  const t = useCommon();
   const visible = useVisible();
   const [opacity] = useState(() => new Animated.Value(1));
 
@@ -27,12 +32,7 @@ export function Skeleton({ rows = 3, height = 76 }: { rows?: number; height?: nu
   }, [opacity, visible]);
 
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      style={[styles.rows, { opacity }]}
-    >
+    <Animated.View style={[styles.rows, { opacity }]}>
       {Array.from({ length: rows }, (_, index) => (
         <View key={index} style={[styles.row, { height }]}>
           <View style={styles.well} />
@@ -43,6 +43,26 @@ export function Skeleton({ rows = 3, height = 76 }: { rows?: number; height?: nu
         </View>
       ))}
     </Animated.View>
+  );
+}
+
+/** Placeholder rows. They appear after `APPEARANCE_DELAY_MS`, so a fast load does not flash. */
+export function Skeleton({ rows = 3, height = 76 }: SkeletonProps): ReactNode {
+  const t = useCommon();
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setHasDelayElapsed(true), APPEARANCE_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={{ height: rows * height + (rows - 1) * space.md }}
+    >
+      {hasDelayElapsed && <PulsingRows rows={rows} height={height} />}
+    </View>
   );
 }
 

@@ -1,6 +1,7 @@
 import './plural-rules';
 import { LANGUAGES, type Language } from '@marhala/core/account';
 import { createInstance } from 'i18next';
+import { createContext, use, type ReactNode } from 'react';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import { getDeviceLanguageCodes } from './device-languages';
 
@@ -33,7 +34,15 @@ export function currentLanguage(): Language {
   return i18n.language as Language;
 }
 
-export function useLanguage(): Language {
+const LanguageContext = createContext<Language | null>(null);
+
+/** Holds the app's only i18next subscription, as `useTranslation` is too slow for every component. */
+export function LanguageProvider({ children }: { children: ReactNode }): ReactNode {
   useTranslation(undefined, { i18n });
-  return currentLanguage();
+  return <LanguageContext value={currentLanguage()}>{children}</LanguageContext>;
+}
+
+export function useLanguage(): Language {
+  // The root error boundary renders outside LanguageProvider.
+  return use(LanguageContext) ?? currentLanguage();
 }
