@@ -23,22 +23,32 @@ export interface PaymentAction {
   error: string | undefined;
 }
 
-/** Resolves to the attempt's settled status, or to `pending` on a timeout or listener error. */
-function waitForSettlement(paymentId: string): Promise<Payment['status']> {
-  return new Promise((resolve) => {
-    const stopWaiting = (status: Payment['status']): void => {
+interface SettlementWatcher {
+  /** Resolves to the attempt's settled status, or to `pending` on a timeout or listener error. */
+  waitForStatus(): Promise<Payment['status']>;
+  stopWatching(): void;
+}
+
+function watchSettlement(paymentId: string): SettlementWatcher {
+  let resolveStatus: (status: Payment['status']) => void;
+  let timeout: ReturnType<typeof setTimeout> | undefined;
+  const settledStatus = new Promise<Payment['status']>((resolve) => (resolveStatus = resolve));
+  const unsubscribe = watchDoc<Payment>(`payments/${paymentId}`, {
+    onData(payment) {
+      if (payment && payment.status !== 'pending') resolveStatus(payment.status);
+    },
+    onError: () => resolveStatus('pending'),
+  });
+  return {
+    waitForStatus() {
+      timeout = setTimeout(() => resolveStatus('pending'), CONFIRMATION_TIMEOUT_MS);
+      return settledStatus;
+    },
+    stopWatching() {
       clearTimeout(timeout);
       unsubscribe();
-      resolve(status);
-    };
-    const timeout = setTimeout(() => stopWaiting('pending'), CONFIRMATION_TIMEOUT_MS);
-    const unsubscribe = watchDoc<Payment>(`payments/${paymentId}`, {
-      onData(payment) {
-        if (payment && payment.status !== 'pending') stopWaiting(payment.status);
-      },
-      onError: () => stopWaiting('pending'),
-    });
-  });
+    },
+  };
 }
 
 /** `explainRefusal` localises the refusal reasons of the caller's own create call. */
@@ -54,9 +64,15 @@ export function usePayment(explainRefusal?: (reason: string) => string | undefin
   async function collectPayment(order: OrderReference): Promise<void> {
     if (!payments) throw new BackendError('refused', 'paymentsUnavailable');
     const intent = await callServer(startPayment, order);
-    if ((await payments.presentPaymentSheet(intent)) === 'cancelled') return;
-    if ((await waitForSettlement(intent.paymentId)) === 'paid') haptics.success();
-    else haptics.warning();
+    // The listener connects while the user is in the payment sheet.
+    const settlement = watchSettlement(intent.paymentId);
+    try {
+      if ((await payments.presentPaymentSheet(intent)) === 'cancelled') return;
+      if ((await settlement.waitForStatus()) === 'paid') haptics.success();
+      else haptics.warning();
+    } finally {
+      settlement.stopWatching();
+    }
   }
 
   return {
