@@ -1,5 +1,7 @@
 const inNode = {
   testEnvironment: 'node',
+  // Global lookups are slow in Jest's sandbox, and the astronomy makes millions of them.
+  sandboxInjectedGlobals: ['Math'],
   transform: { '\\.ts$': ['babel-jest', { caller: { name: 'metro', isServer: true } }] },
   modulePathIgnorePatterns: ['<rootDir>/build/'],
 };

@@ -1,5 +1,6 @@
 import { deleteAccount } from '@marhala/core/account';
 import { reviewBooking } from '@marhala/core/guides';
+import { PROJECT_ID } from '../../dev/addresses';
 import { auth, callAs, createUniqueId, createUser, db } from '../support/backend';
 import { createBooking, createGuide, getDates, readHeldDays } from '../support/bookings';
 import {
@@ -29,23 +30,18 @@ const PASSPORT_NUMBER = `Z${Date.now()}`;
 
 /** Lists every document, in any collection at any depth, whose path or data contains a term. */
 async function findDocumentsContaining(terms) {
-  const collectionIds = new Set();
-  let parents = [db];
-  while (parents.length > 0) {
-    const collections = [];
-    for (const parent of parents) collections.push(...(await parent.listCollections()));
-    collections.forEach(({ id }) => collectionIds.add(id));
-    parents = (
-      await Promise.all(collections.map((collection) => collection.listDocuments()))
-    ).flat();
-  }
-  const snapshots = await Promise.all([...collectionIds].map((id) => db.collectionGroup(id).get()));
-  return snapshots
-    .flatMap(({ docs }) => docs)
-    .filter((doc) =>
-      terms.some((term) => (doc.ref.path + JSON.stringify(doc.data())).includes(term)),
-    )
-    .map((doc) => doc.ref.path);
+  // The Admin SDK has no query without a collection id, so this uses the REST API.
+  const response = await fetch(
+    `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/projects/${PROJECT_ID}/databases/(default)/documents:runQuery`,
+    {
+      method: 'POST',
+      headers: { authorization: 'Bearer owner', 'content-type': 'application/json' },
+      body: JSON.stringify({ structuredQuery: { from: [{ allDescendants: true }] } }),
+    },
+  );
+  return (await response.json())
+    .filter((result) => terms.some((term) => JSON.stringify(result).includes(term)))
+    .map(({ document }) => document.name);
 }
 
 const listIdentifiers = (user) => [user.uid, user.name, user.email];

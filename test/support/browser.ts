@@ -6,11 +6,12 @@ export const KUALA_LUMPUR = { latitude: 3.139, longitude: 101.6869 };
 export const inKualaLumpur = { geolocation: KUALA_LUMPUR, permissions: ['geolocation'] };
 
 // Chromium itself logs each request that fails. Those are expected when a test cuts the network
-// or has the server refuse a call; anything the app logs is a fault.
+// or has the server refuse a call, and when Firestore posts to a channel that has just closed.
+// Anything the app logs is a failure.
 function isExpected(message) {
   if (!message.text().startsWith('Failed to load resource')) return false;
   const refusedCall =
-    /\/api$|:runAggregationQuery/.test(message.location().url) &&
+    /\/api$|:runAggregationQuery|\/channel\?/.test(message.location().url) &&
     /status of 40[013]/.test(message.text());
   return refusedCall || message.text().includes('net::ERR_');
 }
