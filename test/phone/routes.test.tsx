@@ -2,6 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { useAccount } from '@/features/account/account-store';
 import { openApp, routeFiles } from '../support/phone';
 
+// jest-expo has no mock of Android's light sensor, which importing expo-sensors requires.
+jest.mock('expo-sensors', () => ({ Magnetometer: { isAvailableAsync: async () => false } }));
+
 const STAFF_PROFILE = {
   id: 'staff-1',
   authId: 'staff-1',

@@ -72,7 +72,8 @@ function VisibleOverlay({ label, place, onClose, style, children }: OverlayProps
         style={[styles.stage, styles[place], { paddingTop: top + space.xl }]}
       >
         <Animated.View
-          aria-hidden={isCovered}
+          // On iOS, stacked overlays share one native modal.
+          aria-hidden={Platform.OS === 'ios' && isCovered}
           style={[styles.panel, style, { transform: [{ translateY }] }]}
         >
           {children}
