@@ -21,6 +21,17 @@ export type Translate<English> = (
   values?: Record<string, string | number>,
 ) => string;
 
+/** Caches the strings that take no `values`, as i18next resolves the key again on every call. */
+function createTranslator<English>(language: Language, namespace: string): Translate<English> {
+  const translate = i18n.getFixedT(language, namespace) as Translate<English>;
+  const cache = new Map<string, string>();
+  return (key, values) => {
+    if (values) return translate(key, values);
+    if (!cache.has(key)) cache.set(key, translate(key));
+    return cache.get(key)!;
+  };
+}
+
 /**
  * Registers one feature's words, which load with its code. Gives a hook for components, and a
  * function by language for everything else. A missing string is a type error.
@@ -32,7 +43,7 @@ export function defineStrings<English extends object>(
   const translators = {} as Record<Language, Translate<English>>;
   for (const language of LANGUAGES) {
     i18n.addResourceBundle(language, namespace, strings[language]);
-    translators[language] = i18n.getFixedT(language, namespace) as Translate<English>;
+    translators[language] = createTranslator(language, namespace);
   }
   function useStrings(): Translate<English> {
     return translators[useLanguage()];

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Circle, Ellipse, Path, Svg } from 'react-native-svg';
 import { art } from '../theme/palettes';
@@ -18,7 +18,7 @@ export function Figure({ size = 56, children }: FigureProps & { children: ReactN
   );
 }
 
-export function Kaaba(props: FigureProps): ReactNode {
+export const Kaaba = memo(function Kaaba(props: FigureProps): ReactNode {
   return (
     <Figure {...props}>
       <Ellipse cx={32} cy={50} rx={31} ry={11} fill={art.marble} />
@@ -29,9 +29,9 @@ export function Kaaba(props: FigureProps): ReactNode {
       <Path d="M37 37.5 43 35.4V47.5L37 49.8Z" fill={art.gold} />
     </Figure>
   );
-}
+});
 
-export function GreenDome(props: FigureProps): ReactNode {
+export const GreenDome = memo(function GreenDome(props: FigureProps): ReactNode {
   return (
     <Figure {...props}>
       <Path d="M48 58V20L51.5 6 55 20V58Z" fill={art.marbleShade} />
@@ -48,4 +48,4 @@ export function GreenDome(props: FigureProps): ReactNode {
       />
     </Figure>
   );
-}
+});

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Color, Tone } from '../theme/palettes';
 import { useTheme } from '../theme/theme';
@@ -12,14 +12,14 @@ interface IconProps {
   color?: Color;
 }
 
-export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode {
   const theme = useTheme();
   return (
     <View aria-hidden style={[styles.centered, { width: size, height: size }]}>
       <MaterialCommunityIcons name={name} size={size} color={theme.color[color]} />
     </View>
   );
-}
+});
 
 interface IconWellProps {
   icon: IconName;
@@ -29,7 +29,12 @@ interface IconWellProps {
   round?: boolean;
 }
 
-export function IconWell({ icon, tone = 'accent', size = 40, round }: IconWellProps): ReactNode {
+export const IconWell = memo(function IconWell({
+  icon,
+  tone = 'accent',
+  size = 40,
+  round,
+}: IconWellProps): ReactNode {
   const theme = useTheme();
   const backgroundColor = tone === 'glass' ? theme.color.heroGlass : theme.tint[tone];
   const borderRadius = size * (round ? 0.5 : 0.3);
@@ -38,6 +43,6 @@ export function IconWell({ icon, tone = 'accent', size = 40, round }: IconWellPr
       <Icon name={icon} size={Math.round(size * 0.54)} color={tone === 'glass' ? 'onHero' : tone} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ centered: { alignItems: 'center', justifyContent: 'center' } });

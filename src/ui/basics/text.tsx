@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { Color } from '../theme/palettes';
 import { makeStyles } from '../theme/theme';
@@ -17,7 +17,7 @@ export interface TextProps extends NativeTextProps {
 // Type that is already large grows less with the phone's text size, as the system's titles do.
 const LARGE_TYPE = 22;
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   center,
@@ -41,7 +41,7 @@ export function Text({
       {...rest}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...typeScale,

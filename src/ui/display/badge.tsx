@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../basics/icon';
 import { Text } from '../basics/text';
@@ -22,7 +22,7 @@ function getBadgeColors(
   return { textColor: tone, backgroundColor: theme.tint[tone] };
 }
 
-export function Badge({ label, tone = 'accent', icon }: BadgeProps): ReactNode {
+export const Badge = memo(function Badge({ label, tone = 'accent', icon }: BadgeProps): ReactNode {
   const theme = useTheme();
   const { textColor, backgroundColor } = getBadgeColors(tone, theme);
   return (
@@ -36,7 +36,7 @@ export function Badge({ label, tone = 'accent', icon }: BadgeProps): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hug: { flexDirection: 'row', maxWidth: '100%' },

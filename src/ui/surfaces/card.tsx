@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Touchable } from '../basics/touchable';
 import { makeStyles } from '../theme/theme';
@@ -24,9 +24,9 @@ export function Card({ children, onPress, label, highlighted, style }: CardProps
   );
 }
 
-export function Divider(): ReactNode {
+export const Divider = memo(function Divider(): ReactNode {
   return <View style={useStyles().divider} />;
-}
+});
 
 const useStyles = makeStyles(({ color, tint }) => ({
   card: {

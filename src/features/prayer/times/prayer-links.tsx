@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { localNotifications } from '@/platform/notifications';
 import { GroupedList, ListRow, Section } from '@/ui';
 import { useAlertSettings, useAlertStatus } from '../alerts/alert-store';
@@ -22,7 +22,7 @@ function openMonthScreen(): void {
   router.navigate(city ? `/prayer/month?city=${city}` : '/prayer/month');
 }
 
-export function PrayerLinks(): ReactNode {
+export const PrayerLinks = memo(function PrayerLinks(): ReactNode {
   const t = useStrings();
   const alertSummary = useAlertSummary();
   const methodSummary = useMethodSummary();
@@ -59,4 +59,4 @@ export function PrayerLinks(): ReactNode {
       </GroupedList>
     </Section>
   );
-}
+});
