@@ -2,7 +2,7 @@ import { readWidget } from '../../../test/support/widget-host';
 import { MADINAH, MAKKAH } from '@marhala/core/prayer';
 import { act, renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { setLanguage } from '@/platform/i18n';
+import { LanguageProvider, setLanguage } from '@/platform/i18n';
 import { saveManualPlace } from '../prayer/place/place-store';
 import { saveLastRead } from '../quran/quran-store';
 import { useWidgetSync } from './use-widget-sync';
@@ -14,7 +14,7 @@ beforeEach(async () => {
   setLanguage('en');
   saveManualPlace(MAKKAH);
   saveLastRead({ surah: 1, ayah: 1 });
-  renderHook(useWidgetSync);
+  renderHook(useWidgetSync, { wrapper: LanguageProvider });
   await flushUpdates();
 });
 
