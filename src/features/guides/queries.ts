@@ -1,5 +1,5 @@
 import { OPEN_BOOKING_STATUSES, type Booking, type Mutawwif } from '@marhala/core/guides';
-import { useProfile } from '@/features/account';
+import { useOwnDocuments, useProfile } from '@/features/account';
 import { useLiveDoc, useLiveQuery, type Live, type QuerySpec } from '@/platform/backend';
 
 export const VERIFIED_GUIDES: QuerySpec = { path: 'mutawwifs', where: [['verified', '==', true]] };
@@ -21,15 +21,7 @@ export function useVerifiedGuides(): Live<Mutawwif[]> {
 
 /** Every booking that the signed-in user requested, newest first. */
 export function usePilgrimBookings(): Live<Booking[]> {
-  const profile = useProfile();
-  return useLiveQuery(
-    profile && {
-      path: 'bookings',
-      where: [['profileId', '==', profile.id]],
-      orderBy: [['createdAt', 'desc']],
-    },
-    { saveFor: 'account' },
-  );
+  return useOwnDocuments('bookings');
 }
 
 /** The signed-in guide's open bookings, by start date. Other roles get no data. */
