@@ -21,14 +21,14 @@ import {
 import type { DayDraft } from './visits/stay-draft';
 
 const MIN_REST_MINUTES = 45;
-const MIN_NAP_MINUTES = 60;
+export const MIN_NAP_MINUTES = 60;
 const FULL_SLEEP_MINUTES = 7 * 60;
 /** The walk to or from the hotel room. */
 const SETTLING_MINUTES = 15;
 const RITE_REVIEW_MINUTES = 30;
 
 /** From the end of Dhuhr until it is time to get ready for Asr. */
-function getMiddayWindow({ times }: CityDay): Interval {
+export function getMiddayWindow({ times }: CityDay): Interval {
   return { start: times.dhuhr + CONGREGATION_MINUTES, end: times.asr - 30 };
 }
 

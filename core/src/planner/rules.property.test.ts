@@ -22,6 +22,25 @@ const EXTREME_TRIPS = [
   createTrip({ meccaNights: 1, medinaNights: 0, party: 'both' }),
   createTrip({ meccaNights: 90, medinaNights: 0, party: 'both', pace: 'intensive' }),
   createTrip({ meccaNights: 1, medinaNights: 89, party: 'both', pace: 'relaxed' }),
+  // Ramadan in summer has the shortest nights, and both trips have a Friday morning to fill.
+  createTrip({
+    arrival: '2047-06-26',
+    firstCity: 'medina',
+    meccaNights: 2,
+    medinaNights: 3,
+    pace: 'intensive',
+    party: 'women',
+    landingTime: '23:34',
+  }),
+  createTrip({
+    arrival: '2047-07-17',
+    firstCity: 'mecca',
+    meccaNights: 3,
+    medinaNights: 32,
+    pace: 'intensive',
+    party: 'women',
+    arrivalAirport: 'medina',
+  }),
 ];
 const DAY_TRIP_CLUSTERS = ['taif', 'jeddah', 'badr'];
 const ESSENTIALS = {

@@ -5,6 +5,7 @@ import { isDayTripCluster, isLightPlace } from '../catalogue/travel';
 import { TIRING_EFFORT, type CataloguePlace } from '../catalogue/types';
 import type { DayFrame } from '../shape-days';
 import { fitVisits } from './fit-visits';
+import { countSleepDeficit } from './sleep';
 import { groupIntoTours, type Placement, type Visit } from './tours';
 
 export interface DayDraft {
@@ -93,11 +94,23 @@ function isVisitAllowed(draft: StayDraft, day: DayDraft, visit: Visit): boolean 
   return !frame.isFasting || countOutings(day, [...day.visits, visit]) <= 1;
 }
 
+/** True when `placement` takes sleep from a night beside `day` that has none to spare. */
+function causesShortSleep(draft: StayDraft, day: DayDraft, placement: Placement): boolean {
+  const countDeficitWith = (middleDay: DayDraft): number =>
+    countSleepDeficit(
+      [getAdjacentDay(draft, day, -1), middleDay, getAdjacentDay(draft, day, 1)].filter(
+        (candidate) => candidate !== undefined,
+      ),
+    );
+  const deficitMinutes = countDeficitWith({ ...day, placement });
+  return deficitMinutes > 0 && deficitMinutes > countDeficitWith(day);
+}
+
 function tryAddVisit(draft: StayDraft, day: DayDraft, visit: Visit): boolean {
   if (!isVisitAllowed(draft, day, visit)) return false;
   const visits = [...day.visits, visit];
   const placement = fitVisits(draft.trip, day.frame, visits);
-  if (!placement) return false;
+  if (!placement || causesShortSleep(draft, day, placement)) return false;
   day.visits = visits;
   day.placement = placement;
   draft.usedPlaceIds.add(visit.place.id);
