@@ -2,6 +2,7 @@ export { Figure, GreenDome, Kaaba, type FigureProps } from './art/landmarks';
 export { starPath } from './art/star-path';
 export { ArabicText } from './basics/arabic-text';
 export { Column, Row } from './basics/flow';
+export { useFrameDeferredValue, useIsFirstFrame } from './basics/frame-deferral';
 export { Icon, IconWell, type IconName } from './basics/icon';
 export { lazyComponent } from './basics/lazy-component';
 export { Text } from './basics/text';

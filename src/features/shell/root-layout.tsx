@@ -1,5 +1,5 @@
 import { SplashScreen, Stack } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePreferences } from '@/features/preferences';
 import { LanguageProvider } from '@/platform/i18n';
@@ -32,7 +32,7 @@ function useDeviceState(): boolean {
   return result !== undefined;
 }
 
-function AppColumn({ onSettled }: RootLayoutProps): ReactNode {
+const AppColumn = memo(function AppColumn({ onSettled }: RootLayoutProps): ReactNode {
   const styles = useStyles();
   useEffect(() => SplashScreen.hide(), []);
   return (
@@ -44,7 +44,7 @@ function AppColumn({ onSettled }: RootLayoutProps): ReactNode {
       <Background onStart={onSettled} />
     </View>
   );
-}
+});
 
 export function RootLayout(props: RootLayoutProps): ReactNode {
   const theme = usePreferences((state) => state.theme);

@@ -1,5 +1,5 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useCommon } from '@/platform/i18n';
 import { TabBar } from '@/ui';
 
@@ -19,12 +19,16 @@ const TABS = [
 function AppTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const t = useCommon();
   const current = state.routes[state.index]?.name;
-  const tabs = TABS.map(({ route, key, ...icons }) => ({
-    ...icons,
-    label: t(`tab.${key}`),
-    active: route === current,
-    onPress: () => navigation.navigate(route),
-  }));
+  const tabs = useMemo(
+    () =>
+      TABS.map(({ route, key, ...icons }) => ({
+        ...icons,
+        label: t(`tab.${key}`),
+        active: route === current,
+        onPress: () => navigation.navigate(route),
+      })),
+    [t, current, navigation],
+  );
   return <TabBar tabs={tabs} />;
 }
 

@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 import type { Color, Tone } from '../theme/palettes';
 import { useTheme } from '../theme/theme';
 
@@ -12,12 +12,29 @@ interface IconProps {
   color?: Color;
 }
 
+const glyphBoxStyles = new Map<number, TextStyle>();
+
+/** A square box, which keeps the layout independent of the font's metrics. */
+function getGlyphBoxStyle(size: number): TextStyle {
+  const style =
+    glyphBoxStyles.get(size) ??
+    StyleSheet.create({
+      box: { width: size, height: size, lineHeight: size, flexShrink: 0, textAlign: 'center' },
+    }).box;
+  glyphBoxStyles.set(size, style);
+  return style;
+}
+
 export const Icon = memo(function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode {
   const theme = useTheme();
   return (
-    <View aria-hidden style={[styles.centered, { width: size, height: size }]}>
-      <MaterialCommunityIcons name={name} size={size} color={theme.color[color]} />
-    </View>
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={theme.color[color]}
+      style={getGlyphBoxStyle(size)}
+    />
   );
 });
 

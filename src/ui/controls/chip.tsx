@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { haptics } from '@/platform/haptics';
 import { Row } from '../basics/flow';
 import { Icon, type IconName } from '../basics/icon';
@@ -17,7 +17,7 @@ interface ChipProps {
   role?: 'radio' | 'checkbox' | 'button';
 }
 
-export function Chip({
+export const Chip = memo(function Chip({
   label,
   onPress,
   selected = false,
@@ -43,7 +43,7 @@ export function Chip({
       </Text>
     </Touchable>
   );
-}
+});
 
 /** One choice among chips that wrap. */
 export function ChipGroup<Value>({

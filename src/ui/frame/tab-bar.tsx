@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../basics/icon';
@@ -15,7 +15,7 @@ export interface Tab {
   onPress(): void;
 }
 
-export function TabBar({ tabs }: { tabs: Tab[] }): ReactNode {
+export const TabBar = memo(function TabBar({ tabs }: { tabs: Tab[] }): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -44,7 +44,7 @@ export function TabBar({ tabs }: { tabs: Tab[] }): ReactNode {
       ))}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ color, tint }) => ({
   bar: {

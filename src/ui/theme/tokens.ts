@@ -52,7 +52,12 @@ export type TextVariant = keyof typeof typeScale;
 export const READING_SIZES = ['small', 'medium', 'large', 'largest'] as const;
 export type ReadingSize = (typeof READING_SIZES)[number];
 
-function reading(arabic: number, text: number): Record<'arabic' | 'text', TextStyle> {
+interface TextMetrics {
+  fontSize: number;
+  lineHeight: number;
+}
+
+function reading(arabic: number, text: number): Record<'arabic' | 'text', TextMetrics> {
   return {
     // Any tighter and Amiri Quran's stacked marks are clipped.
     arabic: { fontSize: arabic, lineHeight: Math.ceil(arabic * 2.6) },
