@@ -13,6 +13,7 @@ async function measureAyahOffset(page, reference) {
 
 async function expectAyahAtTop(page, reference) {
   await expect(getAyah(page, reference)).toBeInViewport();
+  await expect(page.getByTestId(/^cover-/)).toHaveCount(0);
   // The list renders its off-screen rows afterwards, which must not move the ayah.
   await page.waitForTimeout(1000);
   await expect.poll(async () => Math.abs(await measureAyahOffset(page, reference))).toBeLessThan(3);
@@ -40,6 +41,24 @@ test("the widget's link opens 2:255 cold", { tag: '@check-1' }, async ({ page })
   await page.goto('/quran/2?ayah=255');
   await expectAyahAtTop(page, '2:255');
   await expect(getAyah(page, '2:255')).toContainText(getAyahText('ar', 2, 255));
+});
+
+test('a linked ayah stays in place on every frame while the list loads', async ({ page }) => {
+  await page.addInitScript(() => {
+    window.ayahTops = new Set();
+    const recordAyahTop = () => {
+      const ayah =
+        document.querySelector('[data-testid="cover-2:255"]') ??
+        document.querySelector('[data-testid="ayah-2:255"]');
+      if (ayah) window.ayahTops.add(Math.round(ayah.getBoundingClientRect().top));
+      requestAnimationFrame(recordAyahTop);
+    };
+    recordAyahTop();
+  });
+  await page.goto('/quran/2?ayah=255');
+  await expectAyahAtTop(page, '2:255');
+  const ayahTops = await page.evaluate(() => [...window.ayahTops]);
+  expect(Math.max(...ayahTops) - Math.min(...ayahTops)).toBeLessThan(3);
 });
 
 for (const [surah, ayah] of [

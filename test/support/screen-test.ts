@@ -53,6 +53,8 @@ async function captureAndAudit(page, name, language) {
             requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 1000 })),
           ),
       );
+      // A change of width remounts the Qur'an reader's list under its static cover.
+      await expect(page.getByTestId(/^cover-/)).toHaveCount(0);
       await page.screenshot({ path: fromRoot('build/screens', `${variant}.png`) });
       expect.soft(await page.evaluate(findOverflow), `${variant} overflows`).toEqual([]);
       if (audited)

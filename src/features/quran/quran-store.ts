@@ -5,7 +5,7 @@ import { createSavedStore } from '@/platform/storage';
 
 export type TranslationChoice = Language | 'none';
 
-interface QuranState {
+export interface QuranState {
   lastRead: (AyahReference & { updatedAt: number }) | null;
   /** Newest first. */
   bookmarks: AyahReference[];

@@ -1,20 +1,33 @@
 import { formatReference, getSurah } from '@marhala/core/quran';
-import type { ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Column, Hero, Icon, Ring, Row, Text } from '@/ui';
 import { useSurahSummary } from '../labels';
 import { openReader } from '../navigation';
-import { useQuranStore } from '../quran-store';
+import { useQuranStore, type QuranState } from '../quran-store';
 import { useStrings } from '../strings';
 
 const RING_SIZE = 88;
 /** In a narrower window, most surah names would wrap at the headline size. */
 const MIN_HEADLINE_WIDTH = 360;
 
+/** The reader saves at every ayah, which must not re-render this screen behind it. */
+function useLastReadWhileFocused(): QuranState['lastRead'] {
+  const [lastRead, setLastRead] = useState(useQuranStore.getState().lastRead);
+  useFocusEffect(
+    useCallback(() => {
+      setLastRead(useQuranStore.getState().lastRead);
+      return useQuranStore.subscribe((state) => setLastRead(state.lastRead));
+    }, []),
+  );
+  return lastRead;
+}
+
 export function LastReadHero(): ReactNode {
   const t = useStrings();
   const { width } = useWindowDimensions();
-  const lastRead = useQuranStore((state) => state.lastRead);
+  const lastRead = useLastReadWhileFocused();
   const reference = lastRead ?? { surah: 1, ayah: 1 };
   const surah = getSurah(reference.surah);
   const summary = useSurahSummary(surah);

@@ -30,6 +30,7 @@ interface AyahCardProps extends AyahReference {
   arabic: string;
   translation: string | undefined;
   readingSize: ReadingSize;
+  testID: string;
 }
 
 export const AyahCard = memo(function AyahCard({
@@ -38,6 +39,7 @@ export const AyahCard = memo(function AyahCard({
   arabic,
   translation,
   readingSize,
+  testID,
 }: AyahCardProps): ReactNode {
   const t = useStrings();
   const reference = { surah, ayah };
@@ -57,7 +59,7 @@ export const AyahCard = memo(function AyahCard({
   };
 
   return (
-    <View testID={`ayah-${referenceLabel}`} style={styles.container}>
+    <View testID={testID} style={styles.container}>
       <Card style={styles.card}>
         <Row gap={0} style={styles.toolbar}>
           <Row gap="xs" grow wrap>

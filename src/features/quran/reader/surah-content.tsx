@@ -6,9 +6,9 @@ import { Skeleton, space, StateView, useArabicFont } from '@/ui';
 import { useTranslationChoice } from '../quran-store';
 import { useStrings } from '../strings';
 import { useSurahText } from '../surah-text';
-import { AyahList, type AyahListProps } from './ayah-list';
+import { AyahViewport, type AyahViewportProps } from './ayah-viewport';
 
-type SurahContentProps = Pick<AyahListProps, 'surah' | 'initialAyah' | 'onVisibleAyahChange'>;
+type SurahContentProps = Pick<AyahViewportProps, 'surah' | 'initialAyah' | 'onVisibleAyahChange'>;
 
 /** Mounts the list only once its text and font have loaded, so that its first layout is final. */
 export function SurahContent(props: SurahContentProps): ReactNode {
@@ -49,7 +49,7 @@ export function SurahContent(props: SurahContentProps): ReactNode {
   }
 
   return (
-    <AyahList
+    <AyahViewport
       // Each of these changes every row's height, so the list remounts at the current ayah.
       key={[readingSize, translationChoice, width, fontScale].join('/')}
       arabicTexts={arabic.ayahTexts}
