@@ -1,5 +1,5 @@
 import { isRamadan, RAMADAN, toHijriDate, type HijriDate } from '../hijri';
-import { HOLY_CITIES, prayerDay, PRAYERS, type Prayer, type PrayerDay } from '../prayer';
+import { HOLY_CITIES, prayerDay, PRAYERS, type Prayer } from '../prayer';
 import {
   addDays,
   clockToMinutes,
@@ -59,20 +59,10 @@ export interface TripCalendar {
   getDay: (city: City, day: number) => CityDay;
 }
 
-// Every edit rebuilds the view of the same dates, and the solar calculation is its largest cost.
-const prayerDayCache = new Map<string, PrayerDay>();
-
-function getCachedPrayerDay(city: City, date: IsoDate): PrayerDay {
-  const key = `${city} ${date}`;
-  const times = prayerDayCache.get(key) ?? prayerDay(HOLY_CITIES[city], date);
-  prayerDayCache.set(key, times);
-  return times;
-}
-
 function createCityDay(trip: ResolvedTrip, city: City, day: number): CityDay {
   const date = getDayDate(trip, day);
   const hijri = toHijriDate(date);
-  const instants = getCachedPrayerDay(city, date);
+  const instants = prayerDay(HOLY_CITIES[city], date);
   const tripStart = instantAt(trip.arrival, '00:00', SAUDI_ZONE);
   const toTripMinute = (instant: number): number => (instant - tripStart) / MINUTE_MS;
   return {
@@ -98,14 +88,17 @@ function createCityDay(trip: ResolvedTrip, city: City, day: number): CityDay {
   };
 }
 
+// Every edit rebuilds the view of the same days, and the solar calculation is its largest cost.
+const cityDayCache = new Map<string, CityDay>();
+
 export function createCalendar(details: TripDetails): TripCalendar {
   const trip = resolveTrip(details);
-  const cache: Record<City, Map<number, CityDay>> = { mecca: new Map(), medina: new Map() };
   return {
     trip,
     getDay(city, day) {
-      const cityDay = cache[city].get(day) ?? createCityDay(trip, city, day);
-      cache[city].set(day, cityDay);
+      const key = `${trip.arrival} ${city} ${day}`;
+      const cityDay = cityDayCache.get(key) ?? createCityDay(trip, city, day);
+      cityDayCache.set(key, cityDay);
       return cityDay;
     },
   };

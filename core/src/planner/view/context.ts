@@ -31,7 +31,8 @@ export function createPlanContext(
   for (const item of activeItems) {
     if (item.day !== null) itemsByDay[item.day - 1]?.push(item);
   }
-  const slotsByDay = itemsByDay.map((dayItems) => routeSlots(dayItems, limitedWalking));
+  const getDayItems = (day: number): ItineraryItem[] => itemsByDay[day - 1] ?? [];
+  const slotsByDay: Partial<Record<number, RoutedSlot[]>> = {};
   return {
     calendar,
     fixedPlan: placeFixedItems(calendar),
@@ -40,8 +41,8 @@ export function createPlanContext(
       const item = itemsById.get(itemId);
       return item ? getItemInterval(item) : null;
     },
-    getDayItems: (day) => itemsByDay[day - 1] ?? [],
-    getDaySlots: (day) => slotsByDay[day - 1] ?? [],
+    getDayItems,
+    getDaySlots: (day) => (slotsByDay[day] ??= routeSlots(getDayItems(day), limitedWalking)),
   };
 }
 

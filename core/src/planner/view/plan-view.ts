@@ -7,6 +7,7 @@ import {
   type TripDetails,
 } from '../../trip';
 import { createCalendar, listDayNumbers } from '../calendar';
+import type { DayNotice } from '../notices';
 import { getDayType } from '../shape-days';
 import { createPlanContext, type PlanContext } from './context';
 import { getDayLoad } from './day-load';
@@ -14,13 +15,16 @@ import { listDayNotices } from './day-notices';
 import { getDayTheme } from './day-theme';
 import { listAssumptions, listKeyDays } from './overview';
 import { buildTimeline } from './timeline';
-import type { DayView, PlanView } from './types';
+import type { DayView, PlanView, TimelineEntry } from './types';
 
 function buildDayView(context: PlanContext, day: number): DayView {
   const { trip, getDay } = context.calendar;
   const { city, date, hijri, isFriday } = getDay(getDayCity(trip, day), day);
   const type = getDayType(trip, context.fixedPlan, day);
   const items = context.getDayItems(day);
+  // A screen shows one day at a time, so the costly fields are computed on first access.
+  let entries: TimelineEntry[] | undefined;
+  let notices: DayNotice[] | undefined;
   return {
     day,
     date,
@@ -28,12 +32,20 @@ function buildDayView(context: PlanContext, day: number): DayView {
     city,
     type,
     isFriday,
-    theme: getDayTheme(context, day, type),
-    load: getDayLoad(type, context.getDaySlots(day)),
     visitCount: items.filter(({ kind }) => kind === 'visit').length,
-    notices: listDayNotices(context, day, type),
     items,
-    entries: buildTimeline(context, day),
+    get theme() {
+      return getDayTheme(context, day, type);
+    },
+    get load() {
+      return getDayLoad(type, context.getDaySlots(day));
+    },
+    get notices() {
+      return (notices ??= listDayNotices(context, day, type));
+    },
+    get entries() {
+      return (entries ??= buildTimeline(context, day));
+    },
   };
 }
 
