@@ -3,7 +3,6 @@ import {
   addRating,
   applyAvailability,
   calculatePrice,
-  getSaudiDate,
   GUIDE_CURRENCY,
   NEW_BOOKING_FIELDS,
   type Availability,
@@ -11,7 +10,7 @@ import {
   type Mutawwif,
   type Review,
 } from '@marhala/core/guides';
-import { addDays, DAY_MS, eachDate } from '@marhala/core/time';
+import { addDays, DAY_MS, eachDate, getSaudiDate } from '@marhala/core/time';
 import { getDayReference } from '@marhala/functions/bookings/availability';
 import {
   bookingContacts,

@@ -8,7 +8,7 @@ import {
   type ImamSchedule,
 } from '@marhala/core/imams';
 import { MOSQUES, type Mosque } from '@marhala/core/mosques';
-import { addDays, dateIn, eachDate, SAUDI_ZONE } from '@marhala/core/time';
+import { addDays, eachDate, getSaudiDate } from '@marhala/core/time';
 import { db } from '@marhala/functions/lib/database';
 
 const SAMPLE_NAMES: Record<Mosque, { imams: string[]; muezzins: string[] }> = {
@@ -30,7 +30,7 @@ function getSampleName(names: string[], index: number): string {
 
 /** Seeds last week, this week and two days of the next, which leaves the rest unannounced. */
 export async function seedImams(now: number): Promise<void> {
-  const weekStart = getWeekStart(dateIn(now, SAUDI_ZONE));
+  const weekStart = getWeekStart(getSaudiDate(now));
   const dates = eachDate(addWeeks(weekStart, -1), addDays(addWeeks(weekStart, 1), 1));
   const batch = db.batch();
   for (const mosque of MOSQUES) {

@@ -1,7 +1,7 @@
 import type { Profile } from '../account';
 import type { PayableOrder } from '../checkout';
-import { addDays, HOUR_MS, instantAt, SAUDI_ZONE, type IsoDate } from '../time';
-import { containsRange, countDays, getSaudiDate, isRangeFree, type DateRange } from './date-ranges';
+import { addDays, getSaudiDate, HOUR_MS, instantAt, SAUDI_ZONE, type IsoDate } from '../time';
+import { containsRange, countDays, isRangeFree, type DateRange } from './date-ranges';
 import type { Mutawwif } from './guide';
 
 export const DEPOSIT_PERCENT = 20;

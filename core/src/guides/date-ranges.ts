@@ -1,4 +1,4 @@
-import { addDays, dateIn, daysBetween, eachDate, SAUDI_ZONE, type IsoDate } from '../time';
+import { addDays, countDates, eachDate, getSaudiDate, type IsoDate } from '../time';
 
 /** `start` and `end` are both inclusive. */
 export interface DateRange {
@@ -17,10 +17,6 @@ export interface Availability {
 
 const BOOKING_WINDOW_DAYS = 365;
 
-export function getSaudiDate(now: number): IsoDate {
-  return dateIn(now, SAUDI_ZONE);
-}
-
 /** The dates that a guide can open and a pilgrim can request at `now`. */
 export function getBookingWindow(now: number): DateRange {
   const today = getSaudiDate(now);
@@ -28,7 +24,7 @@ export function getBookingWindow(now: number): DateRange {
 }
 
 export function countDays({ start, end }: DateRange): number {
-  return daysBetween(start, end) + 1;
+  return countDates(start, end);
 }
 
 export function containsDate({ start, end }: DateRange, date: IsoDate): boolean {

@@ -1,5 +1,5 @@
 import { isAwaitingPayment, type PayableOrder } from '../checkout';
-import { dateIn, daysBetween, SAUDI_ZONE, type IsoDate } from '../time';
+import { countDates, getSaudiDate, type IsoDate } from '../time';
 
 export const BENEFITS = ['medical', 'evacuation', 'cancellation', 'baggage'] as const;
 
@@ -38,7 +38,7 @@ export interface InsurancePolicy extends PayableOrder, CoverPeriod {
 }
 
 export function countCoveredDays({ startDate, endDate }: CoverPeriod): number {
-  return daysBetween(startDate, endDate) + 1;
+  return countDates(startDate, endDate);
 }
 
 export function calculatePremiumCents(
@@ -50,7 +50,7 @@ export function calculatePremiumCents(
 }
 
 export function startsInPast({ startDate }: CoverPeriod, now: number): boolean {
-  return startDate < dateIn(now, SAUDI_ZONE);
+  return startDate < getSaudiDate(now);
 }
 
 export function isPremiumDue(policy: InsurancePolicy, now: number): boolean {
@@ -66,6 +66,6 @@ export function getRemainingPeriod(
   trip: { arrival: IsoDate; departure: IsoDate },
   now: number,
 ): CoverPeriod {
-  const today = dateIn(now, SAUDI_ZONE);
+  const today = getSaudiDate(now);
   return { startDate: trip.arrival < today ? today : trip.arrival, endDate: trip.departure };
 }

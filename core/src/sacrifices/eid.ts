@@ -1,5 +1,5 @@
 import { toGregorianDate, toHijriDate } from '../hijri';
-import { dateIn, SAUDI_ZONE, type IsoDate } from '../time';
+import { getSaudiDate, type IsoDate } from '../time';
 
 const DHUL_HIJJAH = 12;
 const EID_DAY = 10;
@@ -11,13 +11,13 @@ export function getEidDate(hijriYear: number): IsoDate {
 
 /** The Hijri year of the Eid that a Qurban ordered at `now` is for. Orders close before Eid day. */
 export function getQurbanYear(now: number): number {
-  const today = dateIn(now, SAUDI_ZONE);
+  const today = getSaudiDate(now);
   const { year } = toHijriDate(today);
   return today < getEidDate(year) ? year : year + 1;
 }
 
 /** A Qurban is performed on 10–13 Dhul Hijjah, and can be recorded until that month ends. */
 export function canRecordQurban(hijriYear: number, now: number): boolean {
-  const today = dateIn(now, SAUDI_ZONE);
+  const today = getSaudiDate(now);
   return toHijriDate(today).year === hijriYear && today >= getEidDate(hijriYear);
 }

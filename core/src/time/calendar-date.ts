@@ -27,9 +27,14 @@ export function daysBetween(from: IsoDate, to: IsoDate): number {
   return (utcMidnight(to) - utcMidnight(from)) / DAY_MS;
 }
 
+/** The number of dates from `first` to `last`, both included. */
+export function countDates(first: IsoDate, last: IsoDate): number {
+  return daysBetween(first, last) + 1;
+}
+
 /** Every date from `first` to `last`, both included. */
 export function eachDate(first: IsoDate, last: IsoDate): IsoDate[] {
-  return Array.from({ length: daysBetween(first, last) + 1 }, (_, days) => addDays(first, days));
+  return Array.from({ length: countDates(first, last) }, (_, days) => addDays(first, days));
 }
 
 /** 0 for Sunday to 6 for Saturday. */

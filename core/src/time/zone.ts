@@ -55,6 +55,10 @@ export function dateIn(instant: Instant, timeZone: string): IsoDate {
   return utcDate(wallTime(instant, timeZone));
 }
 
+export function getSaudiDate(instant: Instant): IsoDate {
+  return dateIn(instant, SAUDI_ZONE);
+}
+
 /** `HH:MM` on a 24-hour clock, as the official timetables print it. */
 export function clockIn(instant: Instant, timeZone: string): string {
   return new Date(wallTime(instant, timeZone)).toISOString().slice(11, 16);

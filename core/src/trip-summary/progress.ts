@@ -1,6 +1,6 @@
 import {
-  dateIn,
   daysBetween,
+  getSaudiDate,
   instantAt,
   MINUTE_MS,
   SAUDI_ZONE,
@@ -29,7 +29,7 @@ export interface Occurrence {
 
 /** Uses the Saudi date at `now`, whatever the device's time zone. */
 export function getTripStatus(trip: TripDetails, now: Instant): TripStatus {
-  const day = daysBetween(trip.arrival, dateIn(now, SAUDI_ZONE)) + 1;
+  const day = daysBetween(trip.arrival, getSaudiDate(now)) + 1;
   const dayCount = countDays(trip);
   if (day < 1) return { phase: 'before', daysUntil: 1 - day };
   return day <= dayCount ? { phase: 'during', day, dayCount } : { phase: 'after' };
@@ -62,7 +62,7 @@ export function findCurrentAndNext(
   now: Instant,
 ): { current: Occurrence | null; next: Occurrence | null } {
   const nowMs = Number(now);
-  const today = dateIn(now, SAUDI_ZONE);
+  const today = getSaudiDate(now);
   const occurrences = listOccurrences(trip, items);
   const hasStarted = ({ start }: Occurrence): boolean => start !== null && start <= nowMs;
   const hasEnded = ({ end }: Occurrence): boolean => end !== null && end <= nowMs;

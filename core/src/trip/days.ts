@@ -1,4 +1,4 @@
-import { addDays, daysBetween, type IsoDate } from '../time';
+import { addDays, countDates, daysBetween, type IsoDate } from '../time';
 import type { Airport, City, TripDetails } from './types';
 
 const DEFAULT_LANDING_TIME = '14:00';
@@ -23,7 +23,7 @@ export type ResolvedTrip = { [Key in keyof TripDetails]-?: NonNullable<TripDetai
 };
 
 export function countDays(trip: TripDates): number {
-  return daysBetween(trip.arrival, trip.departure) + 1;
+  return countDates(trip.arrival, trip.departure);
 }
 
 export function getDayDate(trip: TripDates, day: number): IsoDate {

@@ -1,5 +1,5 @@
 import { isAwaitingPayment, type Order, type PayableOrder } from '../checkout';
-import { dateIn, SAUDI_ZONE, type IsoDate } from '../time';
+import { getSaudiDate, type IsoDate } from '../time';
 import { PHOTO_KINDS } from './photo';
 
 interface VisaFields extends Order {
@@ -44,7 +44,7 @@ export function getAttachmentPath(
 }
 
 export function hasTripEnded({ departure }: VisaApplication, now: number): boolean {
-  return departure < dateIn(now, SAUDI_ZONE);
+  return departure < getSaudiDate(now);
 }
 
 export function isVisaFeeDue(application: VisaApplication, now: number): boolean {

@@ -2,13 +2,12 @@ import {
   applyAvailability,
   containsRange,
   getBookingWindow,
-  getSaudiDate,
   setAvailability,
   type Availability,
   type DateRange,
   type Mutawwif,
 } from '@marhala/core/guides';
-import { eachDate, type IsoDate } from '@marhala/core/time';
+import { eachDate, getSaudiDate, type IsoDate } from '@marhala/core/time';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { db } from '../lib/database';
 import { handle } from '../lib/handler';

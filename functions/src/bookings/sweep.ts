@@ -1,4 +1,5 @@
-import { getDueTransition, getSaudiDate, type Booking } from '@marhala/core/guides';
+import { getDueTransition, type Booking } from '@marhala/core/guides';
+import { getSaudiDate } from '@marhala/core/time';
 import type { Transaction } from 'firebase-admin/firestore';
 import { prepareCancellation } from './cancellation';
 import { bookings, updateEachBooking } from './documents';

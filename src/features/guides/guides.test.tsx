@@ -1,11 +1,6 @@
 import { UNPAID_FIELDS } from '@marhala/core/checkout';
-import {
-  calculatePrice,
-  getSaudiDate,
-  NEW_BOOKING_FIELDS,
-  NEW_GUIDE_FIELDS,
-} from '@marhala/core/guides';
-import { addDays, HOUR_MS } from '@marhala/core/time';
+import { calculatePrice, NEW_BOOKING_FIELDS, NEW_GUIDE_FIELDS } from '@marhala/core/guides';
+import { addDays, getSaudiDate, HOUR_MS } from '@marhala/core/time';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { clearDevice, saveSnapshot } from '@/platform/storage';

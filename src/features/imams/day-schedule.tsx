@@ -1,6 +1,6 @@
 import { listMosquePrayers, type ScheduleEntry } from '@marhala/core/imams';
 import type { Mosque } from '@marhala/core/mosques';
-import { dateIn, MINUTE_MS, SAUDI_ZONE, type IsoDate } from '@marhala/core/time';
+import { getSaudiDate, MINUTE_MS, SAUDI_ZONE, type IsoDate } from '@marhala/core/time';
 import { useCalendars } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -48,7 +48,7 @@ export function DaySchedule({
   if (!schedule.data && schedule.status === 'loading') return <Skeleton rows={5} />;
 
   const prayers = listMosquePrayers(mosque, date, schedule.data ?? []);
-  const isToday = date === dateIn(now, SAUDI_ZONE);
+  const isToday = date === getSaudiDate(now);
   const nextPrayer = prayers.find(({ startsAt }) => isToday && startsAt !== null && startsAt > now);
   return (
     <>

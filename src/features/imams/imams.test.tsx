@@ -1,6 +1,6 @@
 import { EMPTY_ASSIGNMENT } from '@marhala/core/imams';
 import { MAKKAH, prayerDay } from '@marhala/core/prayer';
-import { clockIn, dateIn, DAY_MS, SAUDI_ZONE } from '@marhala/core/time';
+import { clockIn, DAY_MS, getSaudiDate, SAUDI_ZONE } from '@marhala/core/time';
 import { screen } from '@testing-library/react-native';
 import { saveSnapshot } from '@/platform/storage';
 import { openApp } from '../../../test/support/phone';
@@ -25,7 +25,7 @@ test('invalid link parameters fall back to today at Masjid al-Haram', async () =
 test("switching mosque offline shows that mosque's saved names", async () => {
   const entry = {
     ...EMPTY_ASSIGNMENT,
-    date: dateIn(Date.now(), SAUDI_ZONE),
+    date: getSaudiDate(Date.now()),
     prayer: 'asr',
     imamName: 'Sheikh Dawud',
   };

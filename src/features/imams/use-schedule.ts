@@ -10,13 +10,13 @@ import {
 } from '@marhala/core/imams';
 import { MOSQUE_BY_CITY, type Mosque } from '@marhala/core/mosques';
 import type { HolyCity } from '@marhala/core/prayer';
-import { dateIn, MINUTE_MS, SAUDI_ZONE, type IsoDate } from '@marhala/core/time';
+import { getSaudiDate, MINUTE_MS, type IsoDate } from '@marhala/core/time';
 import { useLiveQuery, type Live, type QuerySpec } from '@/platform/backend';
 import { useNow } from '@/platform/visibility';
 
 /** The current date at the two mosques, regardless of the device's time zone. */
 export function useMosqueToday(): IsoDate {
-  return dateIn(useNow(MINUTE_MS), SAUDI_ZONE);
+  return getSaudiDate(useNow(MINUTE_MS));
 }
 
 function createWeeksQuery(
@@ -62,7 +62,7 @@ function useSchedule(mosque: Mosque | null, date: IsoDate): Live<ImamSchedule[]>
   const isExpired =
     isSavedRange &&
     live.savedAt !== undefined &&
-    date > getLastSavedDate(dateIn(live.savedAt, SAUDI_ZONE));
+    date > getLastSavedDate(getSaudiDate(live.savedAt));
   return isExpired ? { ...live, data: undefined, savedAt: undefined } : live;
 }
 

@@ -5,7 +5,7 @@ import {
   isPremiumDue,
   type InsurancePolicy,
 } from '@marhala/core/insurance';
-import { dateIn, SAUDI_ZONE } from '@marhala/core/time';
+import { getSaudiDate } from '@marhala/core/time';
 import type { ActivitySource, OrderSummary } from '@/features/checkout';
 import { formatIn } from '@/platform/i18n';
 import { getStrings } from './strings';
@@ -23,7 +23,7 @@ export function getDisplayStatus(policy: InsurancePolicy, now: number): keyof ty
   if (isAwaitingPayment(policy)) return 'unpaid';
   if (isAwaitingPolicyNumber(policy)) return 'issuing';
   if (policy.status !== 'active') return 'failed';
-  return policy.endDate < dateIn(now, SAUDI_ZONE) ? 'ended' : 'active';
+  return policy.endDate < getSaudiDate(now) ? 'ended' : 'active';
 }
 
 export function describePolicy(

@@ -10,7 +10,7 @@ import {
   travellerNamesSchema,
   type InsurancePlan,
 } from '@marhala/core/insurance';
-import { dateIn, HOUR_MS, SAUDI_ZONE } from '@marhala/core/time';
+import { getSaudiDate, HOUR_MS } from '@marhala/core/time';
 import type { Trip } from '@marhala/core/trip';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -101,7 +101,7 @@ export function PolicyForm({ trip, plans }: PolicyFormProps): ReactNode {
       <DateRangeField
         label={t('dates')}
         help={t('datesHelp')}
-        min={dateIn(now, SAUDI_ZONE)}
+        min={getSaudiDate(now)}
         value={{ start: period.value.startDate, end: period.value.endDate }}
         error={formState.errors.period && t('error.periodTooLong', { count: MAX_COVERED_DAYS })}
         onChange={({ start, end }) => period.onChange({ startDate: start, endDate: end })}

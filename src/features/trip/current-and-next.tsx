@@ -1,4 +1,4 @@
-import { dateIn, MINUTE_MS, SAUDI_ZONE } from '@marhala/core/time';
+import { getSaudiDate, MINUTE_MS, SAUDI_ZONE } from '@marhala/core/time';
 import { findCurrentAndNext, getItemTitle, type Occurrence } from '@marhala/core/trip-summary';
 import type { ReactNode } from 'react';
 import { useCommon, useFormat, useLanguage } from '@/platform/i18n';
@@ -25,7 +25,7 @@ function OccurrenceRow({ label, occurrence, now }: OccurrenceRowProps): ReactNod
   const isPhoneOnSaudiTime = isDeviceTimeZone(SAUDI_ZONE, now);
   const details = [
     label,
-    date !== dateIn(now, SAUDI_ZONE) && format.date(date, 'weekdayLong'),
+    date !== getSaudiDate(now) && format.date(date, 'weekdayLong'),
     time && (isPhoneOnSaudiTime ? time : t('day.saudiTime', { time })),
     group && t(`party.${group}`),
   ];

@@ -1,5 +1,5 @@
 import { documentId } from '@marhala/core/calls';
-import { clockIn, dateIn, MINUTE_MS, SAUDI_ZONE } from '@marhala/core/time';
+import { clockIn, getSaudiDate, MINUTE_MS, SAUDI_ZONE } from '@marhala/core/time';
 import type { HaramainUpdate } from '@marhala/core/updates';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -24,7 +24,7 @@ function UpdateDetails({ update }: { update: HaramainUpdate }): ReactNode {
 
   function formatSaudiTime(instant: number): string {
     return t('saudiTime', {
-      date: format.date(dateIn(instant, SAUDI_ZONE)),
+      date: format.date(getSaudiDate(instant)),
       time: clockIn(instant, SAUDI_ZONE),
     });
   }

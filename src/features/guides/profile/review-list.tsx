@@ -1,4 +1,5 @@
-import { getSaudiDate, type Review } from '@marhala/core/guides';
+import { type Review } from '@marhala/core/guides';
+import { getSaudiDate } from '@marhala/core/time';
 import type { ReactNode } from 'react';
 import { LiveContent } from '@/features/account';
 import { usePagedQuery } from '@/platform/backend';

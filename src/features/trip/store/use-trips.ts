@@ -1,4 +1,4 @@
-import { dateIn, HOUR_MS, SAUDI_ZONE, type IsoDate } from '@marhala/core/time';
+import { getSaudiDate, HOUR_MS, type IsoDate } from '@marhala/core/time';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useNow } from '@/platform/visibility';
@@ -6,7 +6,7 @@ import { useSelection } from './selection';
 import { tripStore, type SavedTrip } from './stores';
 
 function useSaudiDate(): IsoDate {
-  return dateIn(useNow(HOUR_MS), SAUDI_ZONE);
+  return getSaudiDate(useNow(HOUR_MS));
 }
 
 /** Every trip on the device, by arrival date. */
