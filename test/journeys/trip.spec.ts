@@ -65,6 +65,24 @@ test.describe('the form', () => {
     await expect(page.getByRole('tab', { name: 'Overview', selected: true })).toBeVisible();
   });
 
+  test("the summary's visit count is that of the saved plan", async ({ page }) => {
+    await openFormWithDates(page, '2027-03-15', '2027-03-24');
+    const summary = await page.getByText(/^10 days · \d+ visits$/).textContent();
+    await getButton(page, 'Create my plan').click();
+    await expect(getButton(page, /^Madinah 4 nights/)).toBeVisible();
+    await expect(getVisibleText(page, summary.replace('10 days · ', ''))).toBeVisible();
+  });
+
+  test('a change just before saving is in the plan', async ({ page }) => {
+    await openFormWithDates(page, '2027-03-15', '2027-03-24');
+    await page.getByText(/^10 days · \d+ visits$/).waitFor();
+    await page.getByRole('radio', { name: /Relaxed/ }).click();
+    await getButton(page, 'Create my plan').click();
+    const { items } = createPlan({ arrival: '2027-03-15', party: 'both', pace: 'relaxed' });
+    const expectedCount = items.filter(({ kind }) => kind === 'visit').length;
+    await expect(getVisibleText(page, `${expectedCount} visits`)).toBeVisible();
+  });
+
   test('saving without dates asks for them', async ({ page }) => {
     await page.goto('/trip/new');
     await getButton(page, 'Create my plan').click();

@@ -12,6 +12,8 @@ async function openDayOfItem(itemId) {
   const user = await openApp('/trip', { online: false });
   await screen.findByRole('tab', { name: 'Overview' });
   act(() => selectPage(items.find(({ id }) => id === itemId).day));
+  // This button is drawn with the last of the timeline.
+  await screen.findByRole('button', { name: 'Add' });
   return user;
 }
 

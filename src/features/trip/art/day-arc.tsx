@@ -1,7 +1,7 @@
 import type { TimelineEntry } from '@marhala/core/planner';
 import { clockToMinutes } from '@marhala/core/time';
 import type { ReactNode } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 import { art, starPath } from '@/ui';
 import { SCENE_WIDTH } from './skyline-paths';
 
@@ -39,6 +39,18 @@ function drawPrayer(entry: TimelineEntry): string {
   return starPath(x, y, 6.5);
 }
 
+const STROKE = { fill: 'none', stroke: art.marble, strokeLinecap: 'round' } as const;
+
+const DOTTED_ARC = (
+  <Path
+    d={drawSegment(FIRST_MINUTE, LAST_MINUTE)}
+    {...STROKE}
+    strokeWidth={1.5}
+    strokeDasharray={[0.5, 5]}
+    opacity={0.6}
+  />
+);
+
 interface DayArcProps {
   entries: TimelineEntry[];
   /** `HH:MM`, for today only. */
@@ -50,15 +62,8 @@ export function DayArc({ entries, currentTime }: DayArcProps): ReactNode {
   const marker = currentTime ? getArcPoint(clockToMinutes(currentTime)) : null;
   return (
     <>
-      <G fill="none" stroke={art.marble} strokeLinecap="round">
-        <Path
-          d={drawSegment(FIRST_MINUTE, LAST_MINUTE)}
-          strokeWidth={1.5}
-          strokeDasharray={[0.5, 5]}
-          opacity={0.6}
-        />
-        <Path d={entries.map(drawActivity).join('')} strokeWidth={4} />
-      </G>
+      {DOTTED_ARC}
+      <Path d={entries.map(drawActivity).join('')} {...STROKE} strokeWidth={4} />
       <Path d={entries.map(drawPrayer).join('')} fill={art.goldLight} stroke={art.gold} />
       {marker && (
         <>

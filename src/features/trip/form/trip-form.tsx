@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { tripSchema, validateTrip, type TripDetails } from '@marhala/core/trip';
 import { getProblemText } from '@marhala/core/trip-text';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useLanguage } from '@/platform/i18n';
 import { Button, Screen, Text, useLeaveGuard } from '@/ui';
@@ -17,6 +17,8 @@ interface TripFormProps {
   initialDetails: TripDetails;
   /** Shows the flight fields first and expanded. */
   showsFlightsFirst?: boolean;
+  /** Drawn above the submit button while the values are valid. */
+  renderSummary?(details: TripDetails): ReactNode;
   /** Call `releaseLeaveGuard` after saving, before navigating away. */
   onSubmit(details: TripDetails, releaseLeaveGuard: () => void): void;
 }
@@ -26,6 +28,7 @@ export function TripForm({
   submitLabel,
   initialDetails,
   showsFlightsFirst = false,
+  renderSummary,
   onSubmit,
 }: TripFormProps): ReactNode {
   const language = useLanguage();
@@ -33,7 +36,8 @@ export function TripForm({
     resolver: zodResolver(tripSchema),
     defaultValues: initialDetails,
   });
-  const details = { ...initialDetails, ...useWatch({ control }) };
+  const values = useWatch({ control });
+  const details = useMemo(() => ({ ...initialDetails, ...values }), [initialDetails, values]);
   const releaseLeaveGuard = useLeaveGuard(formState.isDirty);
   const hasDates = details.arrival !== '';
   const problem = formState.isSubmitted || hasDates ? validateTrip(details) : null;
@@ -69,6 +73,7 @@ export function TripForm({
               {problemText}
             </Text>
           ) : null}
+          {hasDates && !problem && renderSummary?.(details)}
           <Button
             label={submitLabel}
             disabled={problem !== null}

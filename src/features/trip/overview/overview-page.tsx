@@ -2,9 +2,18 @@ import type { PlanView } from '@marhala/core/planner';
 import { getItemTitle } from '@marhala/core/trip-summary';
 import { getAssumptionText, getKeyDayText } from '@marhala/core/trip-text';
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFormat, useLanguage } from '@/platform/i18n';
-import { Banner, GroupedList, ListRow, Section, Text, type IconName, type Tone } from '@/ui';
+import {
+  Banner,
+  GroupedList,
+  ListRow,
+  Section,
+  Text,
+  useIsFirstFrame,
+  type IconName,
+  type Tone,
+} from '@/ui';
 import { getItemAppearance } from '../icons';
 import type { Progress } from '../plan/use-progress';
 import { SeasonBanners } from '../season-banners';
@@ -16,6 +25,9 @@ import { SyncStatusRow } from './sync-status';
 import { TripHero } from './trip-hero';
 
 type KeyDay = PlanView['keyDays'][number];
+
+/** Enough rows to fill a phone's screen under the hero. */
+const FIRST_FRAME_KEY_DAY_COUNT = 3;
 
 const KEY_DAY_APPEARANCES: Record<KeyDay['code'], { icon: IconName; tone: Tone }> = {
   arrival: { icon: 'airplane-landing', tone: 'info' },
@@ -112,15 +124,16 @@ export function OverviewPage({
   onOpenItem,
 }: OverviewPageProps): ReactNode {
   const { trip, view } = plan;
-  // The initial viewport commits before the sections below it.
-  const isInitialRenderCommitted = useDeferredValue(true, false);
+  const isFirstFrame = useIsFirstFrame();
   const hasEnded = progress.status.phase === 'after';
   return (
     <>
       <TripHero plan={plan} status={progress.status} />
       {view.unscheduled.length > 0 && <UnscheduledItems plan={plan} onOpenItem={onOpenItem} />}
-      <KeyDays keyDays={view.keyDays} />
-      {isInitialRenderCommitted && (
+      <KeyDays
+        keyDays={view.keyDays.slice(0, isFirstFrame ? FIRST_FRAME_KEY_DAY_COUNT : undefined)}
+      />
+      {!isFirstFrame && (
         <>
           {!hasEnded && <Checklist trip={trip} ServiceRows={ServiceRows} />}
           {!hasEnded && <TripNotices view={view} />}

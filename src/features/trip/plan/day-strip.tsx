@@ -1,6 +1,15 @@
 import { formatHijriDate } from '@marhala/core/hijri';
 import type { DayView } from '@marhala/core/planner';
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { haptics } from '@/platform/haptics';
 import { useFormat, useLanguage } from '@/platform/i18n';
@@ -8,11 +17,17 @@ import { Icon, makeStyles, radius, space, Text, Touchable } from '@/ui';
 import { OVERVIEW_PAGE, selectPage } from '../store/selection';
 import { useStrings } from '../strings';
 import type { en } from '../strings/en';
+import type { Plan } from '../use-plan';
+import type { Progress } from './use-progress';
+import { useSelectedDay } from './use-selected-day';
 
 const CELL_WIDTH = 62;
 const OVERVIEW_CELL_WIDTH = 72;
 const CELL_GAP = 6;
-const INITIAL_CELL_COUNT = 8;
+/** Enough cells to fill a phone's width beside the overview cell. */
+const INITIAL_CELL_COUNT = 5;
+/** The most cells that can fit the strip without scrolling. */
+const MAX_UNSCROLLED_CELL_COUNT = 8;
 const MAX_FONT_SCALE = 1.4;
 
 interface CellProps {
@@ -42,30 +57,38 @@ function Cell({ pageIndex, label, width, isSelected, isToday, children }: CellPr
   );
 }
 
-const DayCell = memo(function DayCell({
-  dayView,
-  ...cellProps
-}: { dayView: DayView } & Pick<CellProps, 'width' | 'isSelected' | 'isToday'>): ReactNode {
+interface DayCellProps extends Pick<CellProps, 'width' | 'isSelected' | 'isToday'> {
+  dayView: DayView;
+}
+
+const DayCell = memo(function DayCell({ dayView, ...cellProps }: DayCellProps): ReactNode {
   const t = useStrings();
   const format = useFormat();
   const language = useLanguage();
   const { day, date, hijri, city } = dayView;
   const { isSelected, isToday } = cellProps;
   const cityColor = city === 'mecca' ? 'gold' : 'accent';
-  const label = [
-    t('dayNumber', { day }),
-    format.date(date, 'full'),
-    formatHijriDate(hijri, language),
-  ];
-  if (isToday) label.push(t('day.today'));
+  const labels = useMemo(() => {
+    const spoken = [
+      t('dayNumber', { day }),
+      format.date(date, 'full'),
+      formatHijriDate(hijri, language),
+    ];
+    if (isToday) spoken.push(t('day.today'));
+    return {
+      spoken: spoken.join(', '),
+      weekday: isToday ? t('day.today') : format.date(date, 'weekday'),
+      hijri: `${hijri.day} ${t(`hijriMonthShort.${hijri.month as keyof typeof en.hijriMonthShort}`)}`,
+    };
+  }, [t, format, language, day, date, hijri, isToday]);
   return (
-    <Cell {...cellProps} pageIndex={day} label={label.join(', ')}>
+    <Cell {...cellProps} pageIndex={day} label={labels.spoken}>
       <Text
         variant="badge"
         color={isSelected ? 'onAccent' : 'muted'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
-        {isToday ? t('day.today') : format.date(date, 'weekday')}
+        {labels.weekday}
       </Text>
       <Text variant="title" color={isSelected ? 'onAccent' : 'text'}>
         {Number(date.slice(-2))}
@@ -75,30 +98,57 @@ const DayCell = memo(function DayCell({
         color={isSelected ? 'onAccent' : cityColor}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
-        {hijri.day} {t(`hijriMonthShort.${hijri.month as keyof typeof en.hijriMonthShort}`)}
+        {labels.hijri}
+      </Text>
+    </Cell>
+  );
+});
+
+const SelectedPageContext = createContext(OVERVIEW_PAGE);
+
+/** Reads the selection from a context, so that a change of day does not re-render the list. */
+function SelectableDayCell(props: Omit<DayCellProps, 'isSelected'>): ReactNode {
+  return <DayCell {...props} isSelected={use(SelectedPageContext) === props.dayView.day} />;
+}
+
+const OverviewCell = memo(function OverviewCell(
+  cellProps: Pick<CellProps, 'width' | 'isSelected'>,
+): ReactNode {
+  const t = useStrings();
+  const { isSelected } = cellProps;
+  return (
+    <Cell {...cellProps} pageIndex={OVERVIEW_PAGE} label={t('overview.title')}>
+      <Icon name="map-outline" size={26} color={isSelected ? 'onAccent' : 'accent'} />
+      <Text
+        variant="badge"
+        color={isSelected ? 'onAccent' : 'text'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {t('overview.title')}
       </Text>
     </Cell>
   );
 });
 
 interface DayStripProps {
-  days: DayView[];
-  pageIndex: number;
-  today: number | null;
+  plan: Plan;
+  progress: Progress;
 }
 
-export function DayStrip({ days, pageIndex, today }: DayStripProps): ReactNode {
+export const DayStrip = memo(function DayStrip({ plan, progress }: DayStripProps): ReactNode {
   const t = useStrings();
   const styles = useStyles();
+  const { days } = plan.view;
+  const { today } = progress;
+  const pageIndex = useSelectedDay(plan, progress)?.day ?? OVERVIEW_PAGE;
   const { fontScale } = useWindowDimensions();
   const listRef = useRef<FlatList<DayView>>(null);
   const [listWidth, setListWidth] = useState(0);
   // FlatList renders the cells before `initialScrollIndex` only after a scroll event, which a
   // short list that fits the screen never gets.
-  const [initialIndex] = useState(pageIndex > INITIAL_CELL_COUNT ? pageIndex - 2 : 0);
+  const [initialIndex] = useState(pageIndex > MAX_UNSCROLLED_CELL_COUNT ? pageIndex - 2 : 0);
   const scale = Math.min(Math.max(1, fontScale), MAX_FONT_SCALE);
   const stride = CELL_WIDTH * scale + CELL_GAP;
-  const isOverview = pageIndex === OVERVIEW_PAGE;
 
   useEffect(() => {
     if (listWidth === 0) return;
@@ -107,23 +157,8 @@ export function DayStrip({ days, pageIndex, today }: DayStripProps): ReactNode {
     listRef.current?.scrollToOffset({ offset: firstVisibleIndex * stride });
   }, [pageIndex, stride, listWidth]);
 
-  return (
-    <View role="tablist" aria-label={t('day.strip')} style={styles.strip}>
-      <Cell
-        pageIndex={OVERVIEW_PAGE}
-        label={t('overview.title')}
-        width={OVERVIEW_CELL_WIDTH * scale}
-        isSelected={isOverview}
-      >
-        <Icon name="map-outline" size={26} color={isOverview ? 'onAccent' : 'accent'} />
-        <Text
-          variant="badge"
-          color={isOverview ? 'onAccent' : 'text'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {t('overview.title')}
-        </Text>
-      </Cell>
+  const dayList = useMemo(
+    () => (
       <FlatList
         ref={listRef}
         horizontal
@@ -137,17 +172,24 @@ export function DayStrip({ days, pageIndex, today }: DayStripProps): ReactNode {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.list}
         renderItem={({ item }) => (
-          <DayCell
+          <SelectableDayCell
             dayView={item}
             width={CELL_WIDTH * scale}
-            isSelected={item.day === pageIndex}
             isToday={item.day === today}
           />
         )}
       />
+    ),
+    [days, today, initialIndex, scale, stride, styles],
+  );
+
+  return (
+    <View role="tablist" aria-label={t('day.strip')} style={styles.strip}>
+      <OverviewCell width={OVERVIEW_CELL_WIDTH * scale} isSelected={pageIndex === OVERVIEW_PAGE} />
+      <SelectedPageContext value={pageIndex}>{dayList}</SelectedPageContext>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ color }) => ({
   strip: { flexDirection: 'row', paddingStart: space.lg, paddingBottom: space.sm },

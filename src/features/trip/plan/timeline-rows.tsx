@@ -1,6 +1,7 @@
 import type { PrayerEntry, TravelEntry } from '@marhala/core/planner';
+import type { City } from '@marhala/core/trip';
 import { getTravelText } from '@marhala/core/trip-text';
-import type { ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TIME_ICONS } from '@/features/prayer';
 import { useCommon, useLanguage } from '@/platform/i18n';
@@ -22,60 +23,71 @@ interface TimelineRowProps extends RowPosition {
   children: ReactNode;
 }
 
+const ConnectorLine = memo(function ConnectorLine({ isFirst, isLast }: RowPosition): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.line, isFirst && styles.firstLine, isLast && styles.lastLine]} />;
+});
+
+const SmallMarker = memo(function SmallMarker(iconProps: ComponentProps<typeof Icon>): ReactNode {
+  return (
+    <View style={useStyles().smallMarker}>
+      <Icon {...iconProps} />
+    </View>
+  );
+});
+
 export function TimelineRow({ marker, isFirst, isLast, children }: TimelineRowProps): ReactNode {
   const styles = useStyles();
   return (
     <View role="listitem" style={styles.row}>
-      <View style={[styles.line, isFirst && styles.firstLine, isLast && styles.lastLine]} />
+      <ConnectorLine isFirst={isFirst} isLast={isLast} />
       {marker}
       {children}
     </View>
   );
 }
 
-interface PrayerRowProps extends RowPosition {
-  entry: PrayerEntry;
-  /** For the transfer day, which has prayers in both cities. */
-  showsCity: boolean;
+interface PrayerRowProps extends RowPosition, Pick<PrayerEntry, 'prayer' | 'time'> {
+  /** Given on the transfer day, which has prayers in both cities. */
+  city?: City;
 }
 
-export function PrayerRow({ entry, showsCity, ...position }: PrayerRowProps): ReactNode {
+export const PrayerRow = memo(function PrayerRow({
+  prayer,
+  time,
+  city,
+  ...position
+}: PrayerRowProps): ReactNode {
   const common = useCommon();
   const styles = useStyles();
   const marker = (
-    <View style={styles.smallMarker}>
-      <Icon name={TIME_ICONS[entry.prayer === 'jumuah' ? 'dhuhr' : entry.prayer]} color="gold" />
-    </View>
+    <SmallMarker name={TIME_ICONS[prayer === 'jumuah' ? 'dhuhr' : prayer]} color="gold" />
   );
   return (
     <TimelineRow {...position} marker={marker}>
       <View accessible style={styles.text}>
         <Text variant="bodyStrong" color="gold" tabular>
-          {entry.time}
+          {time}
         </Text>
         <Text variant="bodyStrong" color="gold">
-          {common(`prayer.${entry.prayer}`)}
+          {common(`prayer.${prayer}`)}
         </Text>
         <View style={styles.divider} />
-        {showsCity && (
+        {city && (
           <Text variant="caption" color="muted">
-            {common(`city.${entry.city}`)}
+            {common(`city.${city}`)}
           </Text>
         )}
       </View>
     </TimelineRow>
   );
-}
+});
 
 export function TravelRow({ entry, ...position }: RowPosition & { entry: TravelEntry }): ReactNode {
   const t = useStrings();
   const travel = getTravelText(entry, useLanguage());
   const styles = useStyles();
-  const marker = (
-    <View style={styles.smallMarker}>
-      <Icon name={entry.mode} size={18} color="muted" />
-    </View>
-  );
+  const marker = <SmallMarker name={entry.mode} size={18} color="muted" />;
   return (
     <TimelineRow {...position} marker={marker}>
       <View accessible style={styles.text}>

@@ -30,7 +30,7 @@ export function TripMenuSheet({ trip, onClose }: { trip: Trip; onClose(): void }
         <ListRow
           icon="plus"
           title={t('trips.planAnother')}
-          onPress={() => openRoute('/trip/new')}
+          onPress={() => openRoute('/trip/new?afterSave=back')}
         />
         <ListRow
           icon="trash-can-outline"

@@ -22,7 +22,12 @@ export function WelcomeScreen(): ReactNode {
       tab
       wash
       title={common('tab.trip')}
-      footer={<Button label={cardStrings('plan')} onPress={() => router.push('/trip/new')} />}
+      footer={
+        <Button
+          label={cardStrings('plan')}
+          onPress={() => router.push('/trip/new?afterSave=back')}
+        />
+      }
     >
       <Hero>
         <Column gap="xs">

@@ -1,24 +1,25 @@
 import '@/platform/crypto-polyfill';
-import type { DayView } from '@marhala/core/planner';
 import { createCalendar } from '@marhala/core/trip-export';
 import type { ReactNode } from 'react';
 import { useLanguage } from '@/platform/i18n';
 import { GroupedList, ListRow, shareFile, shareText, Sheet } from '@/ui';
+import type { Progress } from '../plan/use-progress';
+import { useSelectedDay } from '../plan/use-selected-day';
 import { useStrings } from '../strings';
 import type { Plan } from '../use-plan';
 import { formatDayMessage, formatTripMessage } from './plan-text';
 
 interface ShareSheetProps {
   plan: Plan;
-  /** The day on screen, if any. */
-  dayView: DayView | undefined;
+  progress: Progress;
   onClose(): void;
 }
 
 /** It closes only after sharing ends: iOS dismisses the system sheet with the modal under it. */
-export function ShareSheet({ plan, dayView, onClose }: ShareSheetProps): ReactNode {
+export function ShareSheet({ plan, progress, onClose }: ShareSheetProps): ReactNode {
   const t = useStrings();
   const language = useLanguage();
+  const dayView = useSelectedDay(plan, progress);
   const { trip, items, view } = plan;
 
   function shareCalendar(): Promise<void> {
