@@ -12,6 +12,7 @@ import {
   StateView,
   Tile,
   TileGrid,
+  useFrameDeferredValue,
 } from '@/ui';
 import { CATEGORIES, getSuggestedCategoryId, type SetId } from './categories';
 import { useFavouritesStore } from './favourites-store';
@@ -26,6 +27,9 @@ const CATEGORY_GROUPS = [
     categoryIds: ['morning', 'evening', 'after-prayer', 'daily', 'wudu', 'mosque'],
   },
 ] as const;
+
+/** Enough rows to fill a phone's screen. */
+const FIRST_FRAME_RESULT_COUNT = 10;
 
 function openSet(setId: SetId): void {
   router.navigate(`/duas/${setId}`);
@@ -73,7 +77,8 @@ function CategoryBrowser(): ReactNode {
 function SearchResults({ query, onClear }: { query: string; onClear(): void }): ReactNode {
   const t = useStrings();
   const language = useLanguage();
-  const results = searchDuas(query, language);
+  const results = useMemo(() => searchDuas(query, language), [query, language]);
+  const isFirstFrame = useFrameDeferredValue(query) !== query;
   if (results.length === 0) {
     return (
       <StateView
@@ -88,15 +93,17 @@ function SearchResults({ query, onClear }: { query: string; onClear(): void }): 
   return (
     <Section title={t('duaCount', { count: results.length })}>
       <GroupedList>
-        {results.map(({ dua, categoryId }) => (
-          <ListRow
-            key={dua.id}
-            icon={CATEGORIES[categoryId].icon}
-            title={dua.title[language]}
-            detail={t(`set.${categoryId}`)}
-            onPress={() => router.navigate(`/duas/${categoryId}/${dua.id}`)}
-          />
-        ))}
+        {results
+          .slice(0, isFirstFrame ? FIRST_FRAME_RESULT_COUNT : undefined)
+          .map(({ dua, categoryId }) => (
+            <ListRow
+              key={dua.id}
+              icon={CATEGORIES[categoryId].icon}
+              title={dua.title[language]}
+              detail={t(`set.${categoryId}`)}
+              onPress={() => router.navigate(`/duas/${categoryId}/${dua.id}`)}
+            />
+          ))}
       </GroupedList>
     </Section>
   );

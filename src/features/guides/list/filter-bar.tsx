@@ -6,10 +6,10 @@ import {
   type GuideFilter,
   type GuideSortOrder,
 } from '@marhala/core/guides';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/platform/i18n';
-import { Button, Chip, ChoiceSheet, Row, type IconName, type Option } from '@/ui';
+import { Button, Chip, ChoiceSheet, Row, type IconName } from '@/ui';
 import { formatRate } from '../format-rate';
 import { useStrings } from '../strings';
 import { DateFilterSheet } from './date-filter-sheet';
@@ -22,7 +22,8 @@ interface FilterChipProps<Value> {
   /** The label of the option that clears the filter. */
   anyLabel: string;
   icon: IconName;
-  options: Option<Value>[];
+  values: readonly Value[];
+  getLabel(value: Value): string;
   value: Value | null;
   onChange(value: Value | null): void;
 }
@@ -31,25 +32,29 @@ function FilterChip<Value>({
   label,
   anyLabel,
   icon,
-  options,
+  values,
+  getLabel,
   value,
   onChange,
 }: FilterChipProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const selectedOption = options.find((option) => option.value === value);
+  const openSheet = useCallback(() => setIsOpen(true), []);
   return (
     <View style={styles.chipCell}>
       <Chip
         role="button"
         icon={icon}
-        label={selectedOption?.label ?? label}
+        label={value === null ? label : getLabel(value)}
         selected={value !== null}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       {isOpen && (
         <ChoiceSheet
           label={label}
-          options={[{ value: null, label: anyLabel }, ...options]}
+          options={[
+            { value: null, label: anyLabel },
+            ...values.map((choice) => ({ value: choice, label: getLabel(choice) })),
+          ]}
           value={value}
           onChange={onChange}
           onClose={() => setIsOpen(false)}
@@ -69,6 +74,7 @@ export function FilterBar({ filter, tripDates, onChange }: FilterBarProps): Reac
   const t = useStrings();
   const format = useFormat();
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
+  const openDateSheet = useCallback(() => setIsDateSheetOpen(true), []);
   const { dates } = filter;
   return (
     <Row gap="sm" wrap>
@@ -78,14 +84,15 @@ export function FilterBar({ filter, tripDates, onChange }: FilterBarProps): Reac
           icon="calendar-range"
           label={dates ? format.dateRange(dates.start, dates.end) : t('filter.dates')}
           selected={dates !== null}
-          onPress={() => setIsDateSheetOpen(true)}
+          onPress={openDateSheet}
         />
       </View>
       <FilterChip
         label={t('filter.language')}
         anyLabel={t('filter.anyLanguage')}
         icon="translate"
-        options={GUIDE_LANGUAGES.map((value) => ({ value, label: t(`language.${value}`) }))}
+        values={GUIDE_LANGUAGES}
+        getLabel={(language) => t(`language.${language}`)}
         value={filter.language}
         onChange={(language) => onChange({ language })}
       />
@@ -93,10 +100,8 @@ export function FilterBar({ filter, tripDates, onChange }: FilterBarProps): Reac
         label={t('filter.rating')}
         anyLabel={t('filter.anyRating')}
         icon="star-outline"
-        options={MIN_RATING_OPTIONS.map((value) => ({
-          value,
-          label: t('filter.minRating', { rating: format.number(value, 1) }),
-        }))}
+        values={MIN_RATING_OPTIONS}
+        getLabel={(rating) => t('filter.minRating', { rating: format.number(rating, 1) })}
         value={filter.minRating}
         onChange={(minRating) => onChange({ minRating })}
       />
@@ -104,10 +109,10 @@ export function FilterBar({ filter, tripDates, onChange }: FilterBarProps): Reac
         label={t('filter.price')}
         anyLabel={t('filter.anyPrice')}
         icon="cash"
-        options={MAX_RATE_OPTIONS_CENTS.map((value) => ({
-          value,
-          label: t('filter.maxPrice', { amount: formatRate(format, value, GUIDE_CURRENCY) }),
-        }))}
+        values={MAX_RATE_OPTIONS_CENTS}
+        getLabel={(cents) =>
+          t('filter.maxPrice', { amount: formatRate(format, cents, GUIDE_CURRENCY) })
+        }
         value={filter.maxDailyRateCents}
         onChange={(maxDailyRateCents) => onChange({ maxDailyRateCents })}
       />

@@ -5,10 +5,22 @@ import {
   type Mutawwif,
 } from '@marhala/core/guides';
 import { router } from 'expo-router';
-import { memo, useCallback, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View, VirtualizedList, type ListRenderItem } from 'react-native';
 import { LiveContent } from '@/features/account';
-import { Column, Hero, Kaaba, Row, Screen, Section, Skeleton, space, StateView, Text } from '@/ui';
+import {
+  Column,
+  Hero,
+  Kaaba,
+  Row,
+  Screen,
+  Section,
+  Skeleton,
+  space,
+  StateView,
+  Text,
+  useFrameDeferredValue,
+} from '@/ui';
 import { useBookingWindow } from '../calendar/use-booking-window';
 import { useTripDates } from '../calendar/use-trip-dates';
 import { useVerifiedGuides } from '../queries';
@@ -23,6 +35,8 @@ const EMPTY_FILTER: GuideFilter = {
   minRating: null,
   maxDailyRateCents: null,
 };
+
+const FIRST_FRAME_CARD_COUNT = 3;
 
 const IntroHero = memo(function IntroHero(): ReactNode {
   const t = useStrings();
@@ -47,20 +61,44 @@ function CardSeparator(): ReactNode {
   return <View style={styles.separator} />;
 }
 
-export function GuideListScreen(): ReactNode {
+function GuideList(): ReactNode {
   const t = useStrings();
   const guides = useVerifiedGuides();
   const today = useBookingWindow().start;
   const tripDates = useTripDates();
   const [filterOverrides, setFilterOverrides] = useState<Partial<GuideFilter>>({});
   const [sortOrder, setSortOrder] = useState<GuideSortOrder>('rating');
-  const filter = { ...EMPTY_FILTER, dates: tripDates, ...filterOverrides };
-  const matchingGuides = searchGuides(guides.data ?? [], filter, sortOrder);
+  const filter = useMemo(
+    () => ({ ...EMPTY_FILTER, dates: tripDates, ...filterOverrides }),
+    [tripDates, filterOverrides],
+  );
+  const matchingGuides = useMemo(
+    () => searchGuides(guides.data ?? [], filter, sortOrder),
+    [guides.data, filter, sortOrder],
+  );
 
+  // The filters are at the top of the list, so only the first cards are in view when one changes.
+  const deferredGuides = useFrameDeferredValue(matchingGuides) ?? matchingGuides;
+  const renderedGuides =
+    matchingGuides.length > FIRST_FRAME_CARD_COUNT
+      ? [
+          ...matchingGuides.slice(0, FIRST_FRAME_CARD_COUNT),
+          ...deferredGuides.slice(FIRST_FRAME_CARD_COUNT),
+        ]
+      : matchingGuides;
+
+  const hasDateFilter = filter.dates !== null;
   const dateQuery = filter.dates ? `?start=${filter.dates.start}&end=${filter.dates.end}` : '';
   const openGuide = useCallback(
     (guide: Mutawwif) => router.push(`/guides/${guide.id}${dateQuery}`),
     [dateQuery],
+  );
+
+  const renderGuide = useCallback<ListRenderItem<Mutawwif>>(
+    ({ item }) => (
+      <GuideCard guide={item} today={today} hasDateFilter={hasDateFilter} onOpen={openGuide} />
+    ),
+    [today, hasDateFilter, openGuide],
   );
 
   function renderControls(allGuides: Mutawwif[]): ReactNode {
@@ -98,33 +136,36 @@ export function GuideListScreen(): ReactNode {
   }
 
   return (
+    // Unlike FlatList, it does not re-render the rows whose item is unchanged.
+    <VirtualizedList
+      data={renderedGuides}
+      getItem={(data: Mutawwif[], index) => data[index]!}
+      getItemCount={(data: Mutawwif[]) => data.length}
+      // Cards hold no state, so index keys let a filter change reuse the mounted rows.
+      keyExtractor={(_guide, index) => String(index)}
+      initialNumToRender={4}
+      windowSize={3}
+      renderItem={renderGuide}
+      ItemSeparatorComponent={CardSeparator}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <Column gap="lg" style={styles.header}>
+          <IntroHero />
+          <OpenBookings />
+          <LiveContent live={guides} skeleton={<Skeleton height={150} />}>
+            {renderControls}
+          </LiveContent>
+        </Column>
+      }
+    />
+  );
+}
+
+export function GuideListScreen(): ReactNode {
+  const t = useStrings();
+  return (
     <Screen title={t('title')} scroll={false}>
-      <FlatList
-        data={matchingGuides}
-        // Cards hold no state, so index keys let a filter change reuse the mounted rows.
-        keyExtractor={(_guide, index) => String(index)}
-        initialNumToRender={4}
-        windowSize={3}
-        renderItem={({ item }) => (
-          <GuideCard
-            guide={item}
-            today={today}
-            hasDateFilter={filter.dates !== null}
-            onOpen={openGuide}
-          />
-        )}
-        ItemSeparatorComponent={CardSeparator}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          <Column gap="lg" style={styles.header}>
-            <IntroHero />
-            <OpenBookings />
-            <LiveContent live={guides} skeleton={<Skeleton height={150} />}>
-              {renderControls}
-            </LiveContent>
-          </Column>
-        }
-      />
+      <GuideList />
     </Screen>
   );
 }
