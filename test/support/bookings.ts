@@ -1,6 +1,6 @@
 import { callAs, createUser, db } from './backend';
-import { acceptBooking, getSaudiDate, requestBooking } from '@marhala/core/guides';
-import { addDays } from '@marhala/core/time';
+import { acceptBooking, requestBooking } from '@marhala/core/guides';
+import { addDays, getSaudiDate } from '@marhala/core/time';
 import { sweepBookings } from '@marhala/functions/bookings/sweep';
 import { SAMPLE_PILGRIM_PHONE, seedGuide } from '../../dev/seed/guides';
 import { readDocument } from './giving';
