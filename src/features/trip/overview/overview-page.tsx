@@ -27,7 +27,7 @@ import { TripHero } from './trip-hero';
 type KeyDay = PlanView['keyDays'][number];
 
 /** Enough rows to fill a phone's screen under the hero. */
-const FIRST_FRAME_KEY_DAY_COUNT = 3;
+const FIRST_FRAME_KEY_DAY_COUNT = 4;
 
 const KEY_DAY_APPEARANCES: Record<KeyDay['code'], { icon: IconName; tone: Tone }> = {
   arrival: { icon: 'airplane-landing', tone: 'info' },
