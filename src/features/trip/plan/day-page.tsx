@@ -53,6 +53,8 @@ function DayNotices({ plan, dayView }: Pick<DayPageProps, 'plan' | 'dayView'>): 
 export function DayPage(props: DayPageProps): ReactNode {
   const { plan, dayView, progress } = props;
   const isFirstFrame = useFrameDeferredValue(dayView.day) !== dayView.day;
+  // A notice takes at least the height of one entry.
+  const visibleEntryCount = Math.max(0, FIRST_FRAME_ENTRY_COUNT - dayView.notices.length);
   return (
     <>
       <DayHero
@@ -60,7 +62,7 @@ export function DayPage(props: DayPageProps): ReactNode {
         currentTime={dayView.day === progress.today ? progress.currentTime : undefined}
       />
       {dayView.notices.length > 0 && <DayNotices plan={plan} dayView={dayView} />}
-      <Timeline {...props} entryLimit={isFirstFrame ? FIRST_FRAME_ENTRY_COUNT : undefined} />
+      <Timeline {...props} entryLimit={isFirstFrame ? visibleEntryCount : undefined} />
       {!isFirstFrame && <DayActions plan={plan} dayView={dayView} />}
     </>
   );
