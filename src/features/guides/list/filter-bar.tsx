@@ -6,7 +6,7 @@ import {
   type GuideFilter,
   type GuideSortOrder,
 } from '@marhala/core/guides';
-import { useCallback, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/platform/i18n';
 import { Button, Chip, ChoiceSheet, Row, type IconName } from '@/ui';
@@ -133,7 +133,10 @@ interface SortButtonProps {
   onChange(sortOrder: GuideSortOrder): void;
 }
 
-export function SortButton({ sortOrder, onChange }: SortButtonProps): ReactNode {
+export const SortButton = memo(function SortButton({
+  sortOrder,
+  onChange,
+}: SortButtonProps): ReactNode {
   const t = useStrings();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -157,6 +160,6 @@ export function SortButton({ sortOrder, onChange }: SortButtonProps): ReactNode 
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ chipCell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' } });

@@ -1,3 +1,4 @@
+import { buildPlanView } from '@marhala/core/planner';
 import type { ItineraryItem, TripDetails } from '@marhala/core/trip';
 import { countDays } from '@marhala/core/trip-summary';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -20,8 +21,8 @@ export function PlanSummary({ details, planTrip }: PlanSummaryProps): ReactNode 
 
   useEffect(() => {
     const timeout = setTimeout(() => {
-      const visits = planTrip(details).filter(({ kind }) => kind === 'visit');
-      setResult({ details, visitCount: visits.length });
+      const { visitCount } = buildPlanView(details, planTrip(details));
+      setResult({ details, visitCount });
     }, PLANNING_DELAY_MS);
     return () => clearTimeout(timeout);
   }, [details, planTrip]);
