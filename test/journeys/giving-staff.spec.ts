@@ -1,6 +1,6 @@
 import { startPayment } from '@marhala/core/checkout';
 import { callAs, createUniqueId, createUser, db } from '../support/backend';
-import { expect, getButton, getVisibleText, signIn, test } from '../support/browser';
+import { expect, getButton, getVisibleText, signIn, submitDialog, test } from '../support/browser';
 import {
   createCause,
   createDuaRequest,
@@ -13,8 +13,6 @@ let staff, owner;
 test.beforeEach(async () => {
   [staff, owner] = await Promise.all([createUser('staff'), createUser()]);
 });
-
-const getTopDialog = (page) => page.getByRole('dialog').last();
 
 /** Resolves to a paid order that is first in its queue, which sorts by ascending `createdAt`. */
 async function createQueuedSacrifice(selection) {
@@ -77,15 +75,13 @@ test("an Aqiqah's proof note reaches its owner's timeline", async ({ page, openS
   await signIn(page, staff, '/staff/sacrifices');
   await getVisibleText(page, name).click();
   await getButton(page, 'Mark as performed').click();
-  await getButton(
-    page.getByRole('dialog', { name: 'Mark as performed' }),
-    'Mark as performed',
-  ).click();
+  await submitDialog(page, 'Mark as performed');
+  await expect(getVisibleText(page, name)).toBeHidden();
   await page.getByRole('radio', { name: 'Proof to send' }).click();
   await getVisibleText(page, name).click();
   await getButton(page, 'Mark proof as sent').click();
   await page.getByLabel('How the proof was sent').fill('Video sent by email');
-  await getButton(getTopDialog(page), 'Mark proof as sent').click();
+  await submitDialog(page, 'Mark proof as sent');
 
   const ownerPage = await openSecondDevice();
   await signIn(ownerPage, owner, `/sacrifice/${orderId}`);

@@ -20,6 +20,7 @@ import {
   goOffline,
   restartOffline,
   signIn,
+  submitDialog,
   test,
 } from '../support/browser';
 import { submitTestCard } from '../support/payments';
@@ -213,7 +214,7 @@ test('staff cancel a confirmed booking from the queue', async ({ page }) => {
   await page.getByRole('radio', { name: 'Confirmed' }).click();
   await getVisibleText(page, pilgrim.name).click();
   await getButton(page, 'Cancel booking').click();
-  await getButton(page.getByRole('dialog', { name: 'Cancel booking' }), 'Cancel booking').click();
+  await submitDialog(page, 'Cancel booking');
   await page.getByRole('radio', { name: 'Cancelled' }).click();
   await expect(page.getByRole('button', { name: pilgrim.name })).toContainText(
     'The deposit is owed back',

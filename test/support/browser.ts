@@ -53,6 +53,16 @@ export const getButton = (scope, name) => scope.getByRole('button', { name, exac
 export const getVisibleText = (scope, text, options) =>
   scope.getByText(text, options).filter({ visible: true });
 
+/**
+ * Presses the button `name` in the dialog of that name, and waits until every dialog has closed.
+ * Playwright retries a covered click by scrolling the list behind, and the click then misses if a
+ * live update shortens that list mid-press.
+ */
+export async function submitDialog(page, name) {
+  await getButton(page.getByRole('dialog', { name }), name).click();
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+}
+
 export async function submitTestAccount(page, user) {
   await page.getByRole('button', { name: /Google/ }).click();
   await page.getByLabel('Account name').fill(user.name);
