@@ -228,6 +228,16 @@ describe('the flight home', () => {
     ]);
   });
 
+  test('at 15:00 in Ramadan leaves no nap after a short night, and the day says so', () => {
+    const { view } = createPlan({ ...MECCA_ONLY, arrival: '2027-02-15', takeoffTime: '15:00' });
+    expect(view.days[3].notices).toContain('shortSleep');
+  });
+
+  test('at 23:00 in Ramadan leaves enough sleep', () => {
+    const { view } = createPlan({ ...MECCA_ONLY, arrival: '2027-02-15', takeoffTime: '23:00' });
+    expect(view.days[3].notices).not.toContain('shortSleep');
+  });
+
   test("on a Friday afternoon displaces Jumu'ah, and the day says so", () => {
     const { view } = createPlan({ ...MECCA_ONLY, meccaNights: 4, takeoffTime: '17:00' });
     expect(view.days[4].notices).toContain('jumuahMissed');

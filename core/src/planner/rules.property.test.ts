@@ -191,6 +191,13 @@ describe('days', () => {
     },
   );
 
+  testEveryPlan('no full day after a full day has the short sleep notice', ({ days, fullDays }) => {
+    const notices = fullDays
+      .filter(({ day }) => days[day - 2].type === 'full')
+      .flatMap((day) => day.notices);
+    expect(notices).not.toContain('shortSleep');
+  });
+
   testEveryPlan('the same trip gives the same plan', ({ trip, items }) => {
     expect(JSON.stringify(planItinerary({ ...trip }))).toBe(JSON.stringify(items));
   });

@@ -71,9 +71,9 @@ const NOTICES: Record<DayNotice, LocalizedText> = {
     id: 'Besok Anda mulai sangat pagi. Berkemaslah malam ini dan pasang alarm.',
   },
   shortSleep: {
-    en: 'Today leaves under six hours for sleep. Rest whenever you can.',
-    ms: 'Masa tidur hari ini kurang daripada enam jam. Berehatlah apabila sempat.',
-    id: 'Waktu tidur hari ini kurang dari enam jam. Beristirahatlah setiap ada kesempatan.',
+    en: 'Last night and today leave under six hours for sleep. Rest whenever you can.',
+    ms: 'Masa tidur malam tadi dan hari ini kurang daripada enam jam. Berehatlah apabila sempat.',
+    id: 'Waktu tidur tadi malam dan hari ini kurang dari enam jam. Beristirahatlah setiap ada kesempatan.',
   },
   fewerOnArrival: {
     en: 'Fewer visits today, because you have just flown in.',

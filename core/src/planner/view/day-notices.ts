@@ -1,28 +1,21 @@
 import { getDayCity, getDayStart, VISITS_PER_DAY } from '../../trip';
 import { selectCodes } from '../blocks';
-import { getClockInterval, getClockMinute, listCongregations } from '../calendar';
+import { getClockMinute, type CityDay } from '../calendar';
 import { MIN_SLEEP_MINUTES } from '../fixed/types';
-import { getDuration, intersectIntervals, isFree, listGaps, padInterval } from '../intervals';
+import { isFree } from '../intervals';
 import type { DayNotice } from '../notices';
 import type { DayType } from '../shape-days';
+import { countSleepMinutes } from '../sleep';
 import { listNearbySlots, type PlanContext } from './context';
 import { getTravelSpan } from './legs';
 
-/** A shorter gap does not count as sleep. */
-const MIN_SLEEP_GAP_MINUTES = 90;
-
-function countSleepMinutes(context: PlanContext, day: number): number {
+function hasShortSleep(context: PlanContext, day: number): boolean {
   const { trip, getDay } = context.calendar;
-  const awake = listNearbySlots(context, day)
+  const getCityDay = (dayNumber: number): CityDay => getDay(getDayCity(trip, dayNumber), dayNumber);
+  const busy = listNearbySlots(context, day)
     .filter(({ item }) => item.kind !== 'rest')
     .flatMap((slot) => getTravelSpan(slot) ?? []);
-  const congregations = listCongregations(getDay(getDayCity(trip, day), day));
-  const wholeDay = getClockInterval({ day }, '00:00', '24:00');
-  // The padding lets a gap that spans midnight reach the minimum length.
-  return listGaps(padInterval(wholeDay, MIN_SLEEP_GAP_MINUTES), [...awake, ...congregations])
-    .filter((gap) => getDuration(gap) >= MIN_SLEEP_GAP_MINUTES)
-    .map((gap) => getDuration(intersectIntervals(gap, wholeDay)))
-    .reduce((total, minutes) => total + minutes, 0);
+  return countSleepMinutes(getCityDay(day - 1), getCityDay(day), busy) < MIN_SLEEP_MINUTES;
 }
 
 /** True when the next day's check-out or journey starts before most people are up. */
@@ -72,7 +65,7 @@ export function listDayNotices(context: PlanContext, day: number, type: DayType)
       lightDay: day === umrahDay + 1 && type === 'full' && !isPostponed && !isMorningClear,
       leaveTonight: type === 'departure' && day < trip.dayCount,
       earlyStartTomorrow: hasEarlyStartAfter(context, day),
-      shortSleep: countSleepMinutes(context, day) < MIN_SLEEP_MINUTES,
+      shortSleep: hasShortSleep(context, day),
       fewerOnArrival: hasFewerVisits && type === 'arrival',
       fewerOnTransfer: hasFewerVisits && type === 'transfer',
       fewerOnDeparture: hasFewerVisits && type === 'departure',

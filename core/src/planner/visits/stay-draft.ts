@@ -5,7 +5,7 @@ import { isDayTripCluster, isLightPlace } from '../catalogue/travel';
 import { TIRING_EFFORT, type CataloguePlace } from '../catalogue/types';
 import type { DayFrame } from '../shape-days';
 import { fitVisits } from './fit-visits';
-import { countSleepDeficit } from './sleep';
+import { countSleepDeficit } from './sleep-deficit';
 import { groupIntoTours, type Placement, type Visit } from './tours';
 
 export interface DayDraft {
