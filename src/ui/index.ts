@@ -59,4 +59,5 @@ export {
   typeScale,
   type ReadingSize,
 } from './theme/tokens';
-export { loadArabicFont, useArabicFont, useTextFonts } from './theme/use-fonts';
+export { loadArabicFont, useArabicFont } from './theme/arabic-font';
+export { useTextFonts } from './theme/use-fonts';

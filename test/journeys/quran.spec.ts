@@ -251,3 +251,14 @@ test.describe('on a Malay phone', () => {
     await expect(getAyah(page, '1:1')).toContainText(getAyahText('ms', 1, 1));
   });
 });
+
+test('loading the Arabic font does not reload the fonts on screen', async ({ page }) => {
+  const fontUrls = [];
+  page.on('request', (request) => {
+    if (request.resourceType() === 'font') fontUrls.push(request.url());
+  });
+  await page.goto('/me');
+  await goOffline(page);
+  expect(fontUrls).toContainEqual(expect.stringContaining('AmiriQuran'));
+  expect(fontUrls).toEqual([...new Set(fontUrls)]);
+});

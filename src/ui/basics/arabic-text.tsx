@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
+import { useArabicFont } from '../theme/arabic-font';
 import { useTheme } from '../theme/theme';
 import { fonts, readingScale, type ReadingSize } from '../theme/tokens';
-import { useArabicFont } from '../theme/use-fonts';
 import { Text, type TextProps } from './text';
 
 interface ArabicTextProps extends Omit<TextProps, 'variant'> {

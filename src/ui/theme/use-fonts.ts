@@ -1,10 +1,9 @@
-import { AmiriQuran_400Regular } from '@expo-google-fonts/amiri-quran/400Regular';
 import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
 import { Outfit_700Bold } from '@expo-google-fonts/outfit/700Bold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { loadAsync, useFonts } from 'expo-font';
+import { useFonts } from 'expo-font';
 import { Platform } from 'react-native';
 
 /** Whether text and icons can be drawn. A browser swaps fonts in as they arrive; a phone does not. */
@@ -17,13 +16,4 @@ export function useTextFonts(): boolean {
     ...MaterialCommunityIcons.font,
   });
   return Platform.OS === 'web' || loaded || error !== null;
-}
-
-export function useArabicFont(): boolean {
-  const [loaded, error] = useFonts({ AmiriQuran_400Regular });
-  return loaded || error !== null;
-}
-
-export function loadArabicFont(): Promise<void> {
-  return loadAsync({ AmiriQuran_400Regular });
 }
