@@ -25,7 +25,7 @@ export { FormField, useFieldMessage } from './forms/form-field';
 export { PickerField } from './forms/picker-field';
 export { SearchField } from './forms/search-field';
 export { useLeaveGuard } from './forms/use-leave-guard';
-export { goBack } from './frame/header';
+export { goBack } from './frame/back-button';
 export { lazyScreen } from './frame/lazy-screen';
 export { Screen } from './frame/screen';
 export { TabBar } from './frame/tab-bar';

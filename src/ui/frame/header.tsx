@@ -1,11 +1,10 @@
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCommon } from '@/platform/i18n';
 import { Column, Row } from '../basics/flow';
 import { Text } from '../basics/text';
-import { IconButton } from '../controls/button';
 import { space } from '../theme/tokens';
+import { BackButton } from './back-button';
 
 export interface HeaderProps {
   title: string;
@@ -17,18 +16,10 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
-export function goBack(parent: Href = '/'): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(parent);
-}
-
 export function Header({ title, subtitle, tab, parent, actions }: HeaderProps): ReactNode {
-  const t = useCommon();
   return (
     <Row gap="xs" style={[styles.header, tab && styles.tab]}>
-      {!tab && (
-        <IconButton icon="arrow-left" label={t('action.back')} onPress={() => goBack(parent)} />
-      )}
+      {!tab && <BackButton parent={parent} />}
       <Column gap={0} grow>
         <Text role="heading" variant={tab ? 'headline' : 'title'}>
           {title}
