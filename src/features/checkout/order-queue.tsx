@@ -2,7 +2,7 @@ import type { Order } from '@marhala/core/checkout';
 import { useState, type ReactNode } from 'react';
 import { PagedList, RoleOnly } from '@/features/account';
 import { usePagedQuery, type QuerySpec } from '@/platform/backend';
-import { ChipGroup, Screen, StateView } from '@/ui';
+import { ChipGroup, dismissToast, Screen, StateView } from '@/ui';
 import { OrderCard } from './order-card';
 import { OrderSheet, type QueueAction } from './order-sheet';
 import type { OrderSummary } from './order-summary';
@@ -46,6 +46,12 @@ function QueueScreen<T extends Order>({
   // The fallback keeps the sheet and its input open when the order leaves this tab's query.
   const selectedOrder = query.data?.find(({ id }) => id === pressedOrder?.id) ?? pressedOrder;
 
+  function openOrder(order: T): void {
+    // The previous order's toast would cover the sheet's first button.
+    dismissToast();
+    setPressedOrder(order);
+  }
+
   return (
     <Screen title={title} parent="/staff" actions={headerActions} scroll={false}>
       <PagedList
@@ -68,7 +74,7 @@ function QueueScreen<T extends Order>({
           <OrderCard
             summary={describeOrder(order)}
             createdAt={order.createdAt}
-            onPress={() => setPressedOrder(order)}
+            onPress={() => openOrder(order)}
           />
         )}
       />
