@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ImpactCard } from '@/features/giving';
 import { BookingsWaitingCard } from '@/features/guides';
 import { NextPrayerHero, useTodayLine } from '@/features/prayer';
 import { TripCard } from '@/features/trip';
 import { LatestUpdateCard } from '@/features/updates';
 import { VisaWaitingCard } from '@/features/visa';
-import { IconButton, Screen, Section, Tile, TileGrid } from '@/ui';
+import { IconButton, Screen, Section, Tile, TileGrid, useIsFirstFrame } from '@/ui';
 import { AREAS } from './areas';
 import { useStrings } from './strings';
 
@@ -41,7 +41,7 @@ function BelowTheHero(): ReactNode {
 export function HomeScreen(): ReactNode {
   const t = useStrings();
   // The next prayer is what most people open the app for, so it is drawn a frame ahead.
-  const heroDrawn = useDeferredValue(true, false);
+  const isFirstFrame = useIsFirstFrame();
   return (
     <Screen
       tab
@@ -57,7 +57,7 @@ export function HomeScreen(): ReactNode {
       }
     >
       <NextPrayerHero />
-      {heroDrawn && <BelowTheHero />}
+      {!isFirstFrame && <BelowTheHero />}
     </Screen>
   );
 }

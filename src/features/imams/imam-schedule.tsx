@@ -3,12 +3,13 @@ import type { HolyCity } from '@marhala/core/prayer';
 import type { IsoDate } from '@marhala/core/time';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useSaudiDate } from '@/platform/saudi-date';
 import { Button, Section } from '@/ui';
 import { DayHeading } from './day-heading';
 import { DaySchedule } from './day-schedule';
 import { MosqueSegments } from './mosque-segments';
 import { useStrings } from './strings';
-import { useMosqueToday, useSchedulesByMosque } from './use-schedule';
+import { useSchedulesByMosque } from './use-schedule';
 
 interface ImamScheduleProps {
   /** Selects that city's mosque whenever it changes. */
@@ -26,7 +27,7 @@ export function ImamSchedule({
   viewerTimeZone,
 }: ImamScheduleProps): ReactNode {
   const t = useStrings();
-  const today = useMosqueToday();
+  const today = useSaudiDate();
   const date = requestedDate ?? today;
   const [selection, setSelection] = useState<{ city: HolyCity; mosque: Mosque }>();
   const mosque = selection?.city === city ? selection.mosque : MOSQUE_BY_CITY[city];

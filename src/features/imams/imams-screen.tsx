@@ -4,13 +4,14 @@ import { isIsoDate } from '@marhala/core/time';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useCommon, useFormat } from '@/platform/i18n';
+import { useSaudiDate } from '@/platform/saudi-date';
 import { Card, Column, Fact, IconWell, Row, Screen, Section, Text } from '@/ui';
 import { DayHeading } from './day-heading';
 import { DaySchedule } from './day-schedule';
 import { MosqueSegments } from './mosque-segments';
 import { NextImamHero } from './next-imam-hero';
 import { useStrings } from './strings';
-import { useMosqueToday, useSchedulesByMosque } from './use-schedule';
+import { useSchedulesByMosque } from './use-schedule';
 import { WeekPicker } from './week-picker';
 
 function ImamWeekCard({ imamName, prayers }: ImamWeek): ReactNode {
@@ -40,7 +41,7 @@ function ImamWeekCard({ imamName, prayers }: ImamWeek): ReactNode {
 export function ImamsScreen(): ReactNode {
   const t = useStrings();
   const params = useLocalSearchParams<{ mosque?: string; date?: string }>();
-  const today = useMosqueToday();
+  const today = useSaudiDate();
   const [mosque, setMosque] = useState(isMosque(params.mosque) ? params.mosque : 'masjid_al_haram');
   const [selectedDate, setSelectedDate] = useState(params.date);
   const date = selectedDate && isIsoDate(selectedDate) ? selectedDate : today;

@@ -10,14 +10,9 @@ import {
 } from '@marhala/core/imams';
 import { MOSQUE_BY_CITY, type Mosque } from '@marhala/core/mosques';
 import type { HolyCity } from '@marhala/core/prayer';
-import { getSaudiDate, MINUTE_MS, type IsoDate } from '@marhala/core/time';
+import { getSaudiDate, type IsoDate } from '@marhala/core/time';
 import { useLiveQuery, type Live, type QuerySpec } from '@/platform/backend';
-import { useNow } from '@/platform/visibility';
-
-/** The current date at the two mosques, regardless of the device's time zone. */
-export function useMosqueToday(): IsoDate {
-  return getSaudiDate(useNow(MINUTE_MS));
-}
+import { useSaudiDate } from '@/platform/saudi-date';
 
 function createWeeksQuery(
   mosque: Mosque,
@@ -45,7 +40,7 @@ function getLastSavedDate(savedDate: IsoDate): IsoDate {
  * one key per mosque, so the saved copy is still found after the week changes offline.
  */
 function useSchedule(mosque: Mosque | null, date: IsoDate): Live<ImamSchedule[]> {
-  const currentWeekStart = getWeekStart(useMosqueToday());
+  const currentWeekStart = getWeekStart(useSaudiDate());
   const isSavedRange = date >= currentWeekStart && date <= getLastSavedDate(currentWeekStart);
   const query =
     mosque &&

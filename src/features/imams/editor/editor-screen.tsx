@@ -7,6 +7,7 @@ import { LiveContent, RoleOnly, useServerAction } from '@/features/account';
 import { callServer } from '@/platform/backend';
 import { haptics } from '@/platform/haptics';
 import { useCommon, useFormat } from '@/platform/i18n';
+import { useSaudiDate } from '@/platform/saudi-date';
 import {
   ActionButton,
   confirmDiscard,
@@ -19,7 +20,6 @@ import {
   useLeaveGuard,
 } from '@/ui';
 import { MosqueSegments } from '../mosque-segments';
-import { useMosqueToday } from '../use-schedule';
 import { WeekPicker } from '../week-picker';
 import { PasteSheet } from './paste-sheet';
 import { usePasteStrings } from './paste-strings';
@@ -109,7 +109,7 @@ function DayEditor({ date, draft }: { date: IsoDate; draft: WeekDraft }): ReactN
 function WeekEditor(): ReactNode {
   const t = useEditorStrings();
   const common = useCommon();
-  const today = useMosqueToday();
+  const today = useSaudiDate();
   const [{ mosque, date }, setSelection] = useState<Selection>({
     mosque: 'masjid_al_haram',
     date: today,

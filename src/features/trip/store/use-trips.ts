@@ -1,13 +1,8 @@
-import { getSaudiDate, HOUR_MS, type IsoDate } from '@marhala/core/time';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useNow } from '@/platform/visibility';
+import { useSaudiDate } from '@/platform/saudi-date';
 import { useSelection } from './selection';
 import { tripStore, type SavedTrip } from './stores';
-
-function useSaudiDate(): IsoDate {
-  return getSaudiDate(useNow(HOUR_MS));
-}
 
 /** Every trip on the device, by arrival date. */
 export function useTrips(): SavedTrip[] {
