@@ -60,4 +60,5 @@ export {
   type ReadingSize,
 } from './theme/tokens';
 export { loadArabicFont, useArabicFont } from './theme/arabic-font';
+export { COMPACT_FONT_SCALE, useIsLargeText } from './theme/large-text';
 export { useTextFonts } from './theme/use-fonts';

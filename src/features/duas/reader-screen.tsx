@@ -20,6 +20,7 @@ import {
   shareText,
   space,
   Text,
+  useIsLargeText,
 } from '@/ui';
 import { isSetId, type SetId } from './categories';
 import type { Dua, DuaId } from './content';
@@ -61,11 +62,12 @@ function DuaDetails({ dua, canUndo, onUndo }: DuaDetailsProps): ReactNode {
   const t = useStrings();
   const common = useCommon();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const sharedText = formatDuaForSharing(dua, language);
   return (
     <Column>
-      <Row gap="sm">
-        <Text role="heading" aria-level={2} aria-live="polite" variant="title" grow>
+      <Row gap="sm" justify="space-between" wrap={isLargeText}>
+        <Text role="heading" aria-level={2} aria-live="polite" variant="title" grow={!isLargeText}>
           {dua.title[language]}
         </Text>
         <Button

@@ -2,7 +2,7 @@ import type { MosquePrayer } from '@marhala/core/imams';
 import { clockIn, dateIn, offsetMinutes, SAUDI_ZONE, type IsoDate } from '@marhala/core/time';
 import type { ReactNode } from 'react';
 import { useCommon, useFormat } from '@/platform/i18n';
-import { Badge, Column, makeStyles, Row, space, Text } from '@/ui';
+import { Badge, Column, makeStyles, Row, space, Text, useIsLargeText } from '@/ui';
 import { useStrings } from './strings';
 
 interface LocalTimeProps {
@@ -46,9 +46,15 @@ export function PrayerRow({
   const t = useStrings();
   const common = useCommon();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <Row accessible role="listitem" align="flex-start" style={[styles.row, isNext && styles.next]}>
-      <Column gap="xxs" style={styles.timeColumn}>
+    <Row
+      accessible
+      role="listitem"
+      align="flex-start"
+      style={[styles.row, isNext && styles.next, isLargeText && styles.stacked]}
+    >
+      <Column gap="xxs" style={!isLargeText && styles.timeColumn}>
         <Text variant="label" color={isNext ? 'accent' : 'muted'}>
           {common(`prayer.${prayer}`)}
         </Text>
@@ -65,7 +71,7 @@ export function PrayerRow({
           </Text>
         )}
       </Column>
-      <Column gap="xxs" grow>
+      <Column gap="xxs" grow={!isLargeText}>
         {prayer === 'jumuah' && <Badge tone="gold" icon="microphone-variant" label={t('khatib')} />}
         {assignment ? (
           <Text variant="bodyStrong">{assignment.imamName}</Text>
@@ -94,4 +100,5 @@ const useStyles = makeStyles(({ tint }) => ({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
   next: { backgroundColor: tint.accent },
   timeColumn: { minWidth: 80, maxWidth: '45%' },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
 }));

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { haptics } from '@/platform/haptics';
 import { Text } from '../basics/text';
 import { Touchable } from '../basics/touchable';
+import { useIsLargeText } from '../theme/large-text';
 import { makeStyles } from '../theme/theme';
 import { size, space } from '../theme/tokens';
 import type { ChoiceProps } from './choice';
@@ -15,8 +16,9 @@ export function Segments<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isLargeText && styles.wrap]}>
       {options.map((option) => {
         const selected = option.value === value;
         return (
@@ -50,6 +52,7 @@ const useStyles = makeStyles(({ color }) => ({
     borderColor: color.line,
     backgroundColor: color.card,
   },
+  wrap: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

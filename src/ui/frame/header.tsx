@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../basics/flow';
 import { Text } from '../basics/text';
+import { COMPACT_FONT_SCALE } from '../theme/large-text';
 import { space } from '../theme/tokens';
 import { BackButton } from './back-button';
 
@@ -25,7 +26,7 @@ export function Header({ title, subtitle, tab, parent, actions }: HeaderProps): 
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="detail" color="muted">
+          <Text variant="detail" color="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

@@ -5,6 +5,7 @@ import { Column } from '../basics/flow';
 import { Icon, IconWell, type IconName } from '../basics/icon';
 import { Text } from '../basics/text';
 import { Touchable } from '../basics/touchable';
+import { useIsLargeText } from '../theme/large-text';
 import type { Tone } from '../theme/palettes';
 import { makeStyles } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
@@ -54,6 +55,7 @@ export function ListRow({
   ...pressable
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const look = [
     styles.row,
     highlighted && styles.highlighted,
@@ -61,7 +63,7 @@ export function ListRow({
   ];
   const content = (
     <>
-      {leading ?? (icon && <IconWell icon={icon} tone={tone} />)}
+      {leading ?? (icon && !isLargeText && <IconWell icon={icon} tone={tone} />)}
       <Column gap={0} grow>
         <Text variant="bodyStrong" color={highlighted ? 'accent' : 'text'}>
           {title}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Column, Row } from '../basics/flow';
 import { IconWell, type IconName } from '../basics/icon';
 import { Text } from '../basics/text';
 import { Touchable } from '../basics/touchable';
+import { useIsLargeText } from '../theme/large-text';
 import type { GradientName } from '../theme/palettes';
 import { GradientPanel } from './hero';
 
@@ -16,13 +17,13 @@ interface TileProps {
 }
 
 export function Tile({ title, detail, icon, gradient, onPress }: TileProps): ReactNode {
-  const largeText = useWindowDimensions().fontScale > 1.3;
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       label={title}
       accessibilityHint={detail}
       onPress={onPress}
-      style={largeText ? styles.whole : styles.half}
+      style={isLargeText ? styles.whole : styles.half}
     >
       <GradientPanel gradient={gradient} style={styles.panel}>
         <IconWell icon={icon} tone="glass" size={46} />

@@ -3,7 +3,7 @@ import { getAssignment } from '@marhala/core/imams/editor';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommon } from '@/platform/i18n';
-import { Column, GroupedList, Icon, ListRow, Text } from '@/ui';
+import { Column, COMPACT_FONT_SCALE, GroupedList, Icon, ListRow, Text } from '@/ui';
 import { useStrings } from '../strings';
 import { useEditorStrings } from './strings';
 
@@ -34,11 +34,11 @@ export function SlotList({ slots, entries, changes = [], onSelect }: SlotListPro
             key={slot.prayer}
             leading={
               <Column gap={0} style={styles.prayerColumn}>
-                <Text variant="label" color="muted">
+                <Text variant="label" color="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                   {common(`prayer.${slot.prayer}`)}
                 </Text>
                 {isEdited && (
-                  <Text variant="badge" color="accent">
+                  <Text variant="badge" color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                     {t('edited')}
                   </Text>
                 )}

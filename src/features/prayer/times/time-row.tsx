@@ -1,7 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge, IconWell, makeStyles, space, Text, type IconName } from '@/ui';
+import { Badge, IconWell, makeStyles, space, Text, useIsLargeText, type IconName } from '@/ui';
 import { useStrings } from '../strings';
+
+// One cap for both variants keeps a prayer's time larger than sunrise's.
+const MAX_CLOCK_FONT_SCALE = 1.7;
 
 interface TimeRowProps {
   testID: string;
@@ -25,6 +28,7 @@ export const TimeRow = memo(function TimeRow({
 }: TimeRowProps): ReactNode {
   const t = useStrings();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const markerLabel = marker && t(`day.${marker}`);
   const defaultColor = isPrayer ? 'text' : 'muted';
   const color = marker === 'current' ? 'accent' : defaultColor;
@@ -36,7 +40,7 @@ export const TimeRow = memo(function TimeRow({
       aria-label={[title, clock, markerLabel, detail].filter(Boolean).join(', ')}
       style={[styles.row, marker === 'current' && styles.currentRow]}
     >
-      <IconWell icon={icon} tone={isPrayer ? 'accent' : 'muted'} />
+      {!isLargeText && <IconWell icon={icon} tone={isPrayer ? 'accent' : 'muted'} />}
       <View style={styles.labels}>
         <Text variant={isPrayer ? 'heading' : 'body'} color={color} style={styles.title}>
           {title}
@@ -50,7 +54,12 @@ export const TimeRow = memo(function TimeRow({
           </Text>
         ) : null}
       </View>
-      <Text variant={isPrayer ? 'title' : 'heading'} color={color} tabular>
+      <Text
+        variant={isPrayer ? 'title' : 'heading'}
+        color={color}
+        tabular
+        maxFontSizeMultiplier={MAX_CLOCK_FONT_SCALE}
+      >
         {clock}
       </Text>
     </View>

@@ -1,7 +1,7 @@
 import type { AyahReference } from '@marhala/core/quran';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Column, Icon, space, Text, Touchable } from '@/ui';
+import { Card, Column, Icon, space, Text, Touchable, useIsLargeText } from '@/ui';
 import { openReader } from '../navigation';
 
 interface ReaderLinkProps {
@@ -24,6 +24,7 @@ export function ReaderLink({
   trailing,
   action,
 }: ReaderLinkProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
       <Touchable label={null} onPress={() => openReader(reference)} style={styles.link}>
@@ -33,8 +34,9 @@ export function ReaderLink({
           <Text variant="detail" color="muted" numberOfLines={2}>
             {detail}
           </Text>
+          {isLargeText && trailing}
         </Column>
-        {trailing ?? (!action && <Icon name="chevron-right" color="muted" />)}
+        {!isLargeText && (trailing ?? (!action && <Icon name="chevron-right" color="muted" />))}
       </Touchable>
       {action}
     </Card>

@@ -6,6 +6,7 @@ import {
   Badge,
   Button,
   Column,
+  COMPACT_FONT_SCALE,
   Hero,
   Icon,
   makeStyles,
@@ -52,7 +53,13 @@ function StayTile({ stay }: { stay: PlanView['stays'][number] }): ReactNode {
   return (
     <Touchable label={null} onPress={() => selectPage(stay.firstDay)} style={styles.stay}>
       <Landmark city={stay.city} size={68} />
-      <Text variant="heading" color="onHero" center style={styles.cityName}>
+      <Text
+        variant="heading"
+        color="onHero"
+        center
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.cityName}
+      >
         {common(`city.${stay.city}`)}
       </Text>
       <Text variant="label" color="heroGold" center>
