@@ -123,6 +123,7 @@ test('a booking goes from a new guide profile, through verification and payment,
     await page.getByRole('radio', { name: '4 stars' }).click();
     await page.getByLabel('Your review (optional)').fill('Kind and punctual.');
     await getButton(page, 'Send review').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
     await getButton(page, "See the guide's profile").click();
     await expect(getVisibleText(page, '4.0', { exact: true })).toBeVisible();
     await expect(getVisibleText(page, 'Kind and punctual.')).toBeVisible();

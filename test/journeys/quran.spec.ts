@@ -199,7 +199,8 @@ test('Arabic only hides the translation', async ({ page }) => {
 
 test('a surah opens under the basmalah', async ({ page }) => {
   await page.goto('/quran/8');
-  await expect(page.getByTestId('basmalah')).toHaveText(getAyahText('ar', 1, 1));
+  const basmalah = page.getByTestId('ayah-list').getByTestId('basmalah');
+  await expect(basmalah).toHaveText(getAyahText('ar', 1, 1));
 });
 
 test('At-Tawbah opens without the basmalah', async ({ page }) => {
