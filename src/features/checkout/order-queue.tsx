@@ -46,7 +46,7 @@ function QueueScreen<T extends Order>({
   // The fallback keeps the sheet and its input open when the order leaves this tab's query.
   const selectedOrder = query.data?.find(({ id }) => id === pressedOrder?.id) ?? pressedOrder;
 
-  function openOrder(order: T): void {
+  function openOrderSheet(order: T): void {
     // The previous order's toast would cover the sheet's first button.
     dismissToast();
     setPressedOrder(order);
@@ -74,7 +74,7 @@ function QueueScreen<T extends Order>({
           <OrderCard
             summary={describeOrder(order)}
             createdAt={order.createdAt}
-            onPress={() => openOrder(order)}
+            onPress={() => openOrderSheet(order)}
           />
         )}
       />
