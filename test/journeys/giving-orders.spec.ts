@@ -15,7 +15,8 @@ import {
   createPendingSacrifice,
   listDocuments,
 } from '../support/giving';
-import { payOrder, submitTestCard } from '../support/payments';
+import { submitTestCard } from '../support/gateway-sheet';
+import { payOrder } from '../support/payments';
 
 let user;
 test.beforeEach(async () => {

@@ -15,7 +15,8 @@ import {
   listDocuments,
   readRaisedCents,
 } from '../support/giving';
-import { declineOrder, payOrder, sendPaymentNotice, submitTestCard } from '../support/payments';
+import { submitTestCard } from '../support/gateway-sheet';
+import { declineOrder, payOrder, sendPaymentNotice } from '../support/payments';
 
 let donor, cause;
 test.beforeEach(async () => {

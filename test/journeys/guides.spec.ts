@@ -23,7 +23,7 @@ import {
   submitDialog,
   test,
 } from '../support/browser';
-import { submitTestCard } from '../support/payments';
+import { submitTestCard } from '../support/gateway-sheet';
 import { openNewPlan } from '../support/trip-page';
 
 /** Pages the calendar forward to the day `dayOffset` days from today, and returns its locator. */

@@ -10,7 +10,7 @@ import {
   test,
 } from '../support/browser';
 import { createActivePolicy, createUnissuedPolicy } from '../support/insurance';
-import { submitTestCard } from '../support/payments';
+import { submitTestCard } from '../support/gateway-sheet';
 import { saveUpcomingTrip } from '../support/visa-page';
 
 const PAY_LABEL = /^Pay RM\s190\.00$/;

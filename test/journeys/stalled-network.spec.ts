@@ -1,7 +1,7 @@
 import { createUser } from '../support/backend';
 import { expect, getButton, getVisibleText, inKualaLumpur, signIn, test } from '../support/browser';
 import { createCause, listDocuments } from '../support/giving';
-import { submitTestCard } from '../support/payments';
+import { submitTestCard } from '../support/gateway-sheet';
 import { ports } from '../support/ports';
 
 const UNREACHABLE_MESSAGE = /We can't reach the service/;

@@ -13,7 +13,7 @@ import {
   test,
 } from '../support/browser';
 import { createImage, GPS_EXIF } from '../support/images';
-import { submitTestCard } from '../support/payments';
+import { submitTestCard } from '../support/gateway-sheet';
 import { choosePhotoFile, pickMidMonthDate, saveUpcomingTrip } from '../support/visa-page';
 import {
   ARRIVAL,

@@ -1,7 +1,7 @@
 import { TEST_ACCOUNTS } from '../../dev/accounts';
 import { createUser } from '../support/backend';
 import { getButton, getVisibleText, signIn } from '../support/browser';
-import { submitTestCard } from '../support/payments';
+import { submitTestCard } from '../support/gateway-sheet';
 import { defineScreenTest } from '../support/screen-test';
 
 async function openPath(page, path, expectedText) {

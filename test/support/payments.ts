@@ -18,13 +18,3 @@ export const payOrder = (user, orderReference) => settleNewAttempt(user, orderRe
 
 export const declineOrder = (user, orderReference) =>
   settleNewAttempt(user, orderReference, 'failed');
-
-const CARD_LABELS = { approved: /Test card that pays/, declined: /Test card that is declined/ };
-
-/** Completes the gateway sheet that Pay or Retry opens. `card` is `approved` or `declined`. */
-export async function submitTestCard(page, card = 'approved') {
-  const sheet = page.getByRole('dialog', { name: 'Test gateway' });
-  await sheet.getByRole('radio', { name: CARD_LABELS[card] }).click();
-  await sheet.getByRole('button', { name: 'Confirm payment' }).click();
-  await sheet.waitFor({ state: 'hidden' });
-}
